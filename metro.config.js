@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The browser's SQLite is a WebAssembly file.
+config.resolver.assetExts.push('wasm');
+
+// A module is evaluated when first used, so launch pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+// ECharts reads tslib through a wrapper that Metro cannot follow.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name === 'tslib' ? 'tslib/tslib.es6.js' : name, platform);
+
+module.exports = config;

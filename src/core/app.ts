@@ -1,0 +1,39 @@
+import { backupJob } from './backup/job';
+import { dataRevision } from './cell';
+import { createPredefinedCircles } from './circles/predefined';
+import { openDatabase } from './database/open';
+import { detectionJob } from './detection/job';
+import type { Device } from './device';
+import { addressBookJob } from './import/refresh-job';
+import { createJobs, type Jobs } from './jobs';
+import { remindersJob } from './reminders/job';
+import { openStore, type Store } from './store';
+import { applyLanguage } from './text/translate';
+import { widgetJob } from './widget/job';
+
+const JOBS = {
+  reminders: remindersJob,
+  widget: widgetJob,
+  detection: detectionJob,
+  addressBook: addressBookJob,
+  backup: backupJob,
+};
+
+export type JobName = keyof typeof JOBS;
+
+export type App = { store: Store; jobs: Jobs<JobName> };
+
+/** Jobs follow every write from here on. Whoever opened the app triggers `launch` or `task`. */
+export async function openApp(device: Device): Promise<App> {
+  // A database that cannot be opened is reported in the system's language.
+  applyLanguage('system', device.locale().tags);
+  const store = await openStore(device, await openDatabase(device.databases));
+  if (store.cell(dataRevision) === 0) await store.write(createPredefinedCircles);
+
+  const jobs = createJobs(store, JOBS);
+  store.subscribe((change) => {
+    if (change === 'data') void jobs.trigger('write');
+  });
+  device.lifecycle.onChange((state) => void jobs.trigger(state));
+  return { store, jobs };
+}

@@ -1,0 +1,1 @@
+export type BackupStorage = Record<string, never>;

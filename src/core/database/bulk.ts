@@ -1,0 +1,52 @@
+import { type RawBuilder, sql } from 'kysely';
+import { chunk } from 'remeda';
+import { storableText } from './dialect';
+import type { Database, Tables } from './tables';
+
+// Rows travel as one JSON parameter: far quicker than a parameter for each value, and free of SQLite's limit on those.
+const ROWS_PER_STATEMENT = 2000;
+
+/** For `where('id', 'in', among(ids))`, however many there are. */
+export const among = (values: readonly string[]): RawBuilder<string> =>
+  sql<string>`(select value from json_each(${JSON.stringify(values)}))`;
+
+const pack = (rows: Record<string, unknown>[], columns: string[]): string =>
+  JSON.stringify(
+    rows.map((row) =>
+      columns.map((column) => {
+        const value = row[column];
+        return typeof value === 'string' ? storableText(value) : value;
+      }),
+    ),
+  );
+
+const unpack = (index: number): RawBuilder<unknown> => sql.raw(`packed.value ->> ${index}`);
+
+/** Every row has the same columns. */
+export async function insertRows<Table extends keyof Tables>(
+  db: Database,
+  table: Table,
+  rows: readonly Tables[Table][],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {});
+  for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
+    await sql`insert into ${sql.table(table)} (${sql.join(columns.map((column) => sql.ref(column)))})
+      select ${sql.join(columns.map((_, index) => unpack(index)))}
+      from json_each(${pack(part, columns)}) as packed`.execute(db);
+  }
+}
+
+/** Gives each row, found by its id, its own values. Every row names the same columns. */
+export async function updateRows<Table extends keyof Tables>(
+  db: Database,
+  table: Table,
+  rows: readonly (Partial<Tables[Table]> & { id: string })[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id');
+  for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
+    await sql`update ${sql.table(table)}
+      set ${sql.join(columns.map((column, index) => sql`${sql.ref(column)} = ${unpack(index + 1)}`))}
+      from json_each(${pack(part, ['id', ...columns])}) as packed
+      where ${sql.table(table)}.id = ${unpack(0)}`.execute(db);
+  }
+}

@@ -1,0 +1,3 @@
+import type { Job } from '../jobs';
+
+export const addressBookJob: Job = { on: [], run: async () => {} };

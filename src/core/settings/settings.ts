@@ -1,0 +1,35 @@
+import type { Day } from '../day';
+import { DEFAULT_SOURCE_APPS } from '../detection/source-apps';
+import type { Language } from '../text/translate';
+
+/** Null is no limit. */
+export const DAILY_LIMITS = [1, 3, 5, null] as const;
+
+export const MAX_FUZZY_PERCENT = 30;
+
+export type Settings = {
+  notifyHour: number;
+  fuzzyPercent: number;
+  dailyLimit: (typeof DAILY_LIMITS)[number];
+  /** Keep-in-touch reminders start again on this day. Events are still announced. */
+  pausedUntil: Day | null;
+  showTopicInNotifications: boolean;
+  hideNames: boolean;
+  detectionEnabled: boolean;
+  detectionApps: string[];
+  backupKeep: number;
+  language: Language | 'system';
+};
+
+export const DEFAULT_SETTINGS: Settings = {
+  notifyHour: 18,
+  fuzzyPercent: 15,
+  dailyLimit: 3,
+  pausedUntil: null,
+  showTopicInNotifications: false,
+  hideNames: false,
+  detectionEnabled: false,
+  detectionApps: DEFAULT_SOURCE_APPS,
+  backupKeep: 7,
+  language: 'system',
+};

@@ -1,0 +1,3 @@
+import type { AddressBook } from '@/core/import/address-book';
+
+export const addressBook: AddressBook | null = null;

@@ -1,0 +1,3 @@
+import type { BackupStorage } from '@/core/backup/storage';
+
+export const backupStorage: BackupStorage = {};

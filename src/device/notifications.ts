@@ -1,0 +1,3 @@
+import type { Notifications } from '@/core/reminders/notifications';
+
+export const notifications: Notifications = {};
