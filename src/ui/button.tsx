@@ -1,0 +1,75 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { type ReactNode, useRef } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Text } from './text';
+import { type Colors, radius, space, TOUCH, useColors } from './theme';
+
+export type Icon = LucideIcon;
+
+type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>; onPress(): unknown };
+
+/** While the promise that `onPress` returns is pending, more presses are ignored: a double tap acts once. */
+export function Touchable({ onPress, style, disabled, ...props }: TouchableProps): ReactNode {
+  const busy = useRef(false);
+  async function press(): Promise<void> {
+    if (busy.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    busy.current = true;
+    await result.finally(() => {
+      busy.current = false;
+    });
+  }
+  return (
+    <Pressable role="button" {...props} disabled={disabled} onPress={() => void press()}
+      style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.55 }]} />
+  );
+}
+
+const KINDS = {
+  primary: { ground: 'accent', ink: 'onAccent' },
+  tinted: { ground: 'accentTint', ink: 'accent' },
+  plain: { ground: null, ink: 'accent' },
+  quiet: { ground: null, ink: 'muted' },
+  danger: { ground: null, ink: 'danger' },
+} satisfies Record<string, { ground: keyof Colors | null; ink: keyof Colors }>;
+
+type Props = {
+  label: string;
+  /** For screen readers, where the label alone does not say who or what it is for. */
+  spokenLabel?: string;
+  onPress(): unknown;
+  kind?: keyof typeof KINDS;
+  icon?: Icon;
+  /** `tile` puts the icon above a small label; `icon` only speaks its label. */
+  shape?: 'bar' | 'tile' | 'icon';
+  disabled?: boolean;
+  grow?: boolean;
+};
+
+export function Button({ label, spokenLabel, kind = 'primary', icon: Glyph, shape = 'bar', grow, ...props }: Props): ReactNode {
+  const colors = useColors();
+  const { ground, ink } = KINDS[kind];
+  return (
+    <Touchable {...props} aria-label={spokenLabel ?? label}
+      style={[styles.button, styles[shape], ground && { backgroundColor: colors[ground] }, grow && { flexGrow: 1 }]}>
+      {Glyph ? <Glyph aria-hidden size={shape === 'icon' ? 22 : 20} color={colors[ink]} /> : null}
+      {shape === 'icon' ? null : (
+        <Text variant={shape === 'tile' ? 'caption' : 'strong'} color={ink} style={{ textAlign: 'center' }}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export function IconButton(props: Omit<Props, 'shape'> & { icon: Icon }): ReactNode {
+  return <Button kind="quiet" {...props} shape="icon" />;
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
+  bar: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  tile: { flexGrow: 1, minWidth: 60, gap: 2, padding: space.xs },
+  icon: {},
+});

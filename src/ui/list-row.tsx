@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Icon, Touchable } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { space, useColors } from './theme';
+
+type Props = {
+  title: string;
+  detail?: string;
+  value?: string;
+  icon?: Icon;
+  leading?: ReactNode;
+  /** Beside the pressable part, so it may hold buttons of its own. */
+  trailing?: ReactNode;
+  danger?: boolean;
+  /** `link` adds a chevron. The last three show `checked`. */
+  role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch';
+  checked?: boolean;
+  /** Without the line above, for a row that is a `Card` of its own. */
+  bare?: boolean;
+  onPress?(): unknown;
+};
+
+function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>): ReactNode {
+  const colors = useColors();
+  const color = checked ? colors.accent : colors.outline;
+  if (role === 'switch') {
+    return (
+      <View style={[styles.track, { backgroundColor: color, alignItems: checked ? 'flex-end' : 'flex-start' }]}>
+        <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
+      </View>
+    );
+  }
+  const Glyph = { button: null, link: ChevronRight, checkbox: checked ? SquareCheck : Square, radio: checked ? Check : null }[role ?? 'button'];
+  return Glyph ? <Glyph aria-hidden size={22} color={color} /> : null;
+}
+
+export function ListRow({ title, detail, value, icon: Glyph, leading, trailing, danger, role = 'button', checked, bare, onPress }: Props): ReactNode {
+  const colors = useColors();
+  const content = (
+    <>
+      {Glyph ? <Glyph aria-hidden size={22} color={danger ? colors.danger : colors.muted} /> : leading}
+      <Column grow gap={0}>
+        <Text variant={leading ? 'strong' : 'body'} color={danger ? 'danger' : 'ink'}>{title}</Text>
+        {detail ? <Text variant="detail" color="muted">{detail}</Text> : null}
+      </Column>
+      {value ? <Text color="muted" style={styles.value}>{value}</Text> : null}
+      <Mark role={role} checked={checked} />
+    </>
+  );
+  return (
+    <Row gap={0} style={[!bare && { borderTopWidth: 1, borderColor: colors.hairline }, !!trailing && { paddingEnd: space.sm }]}>
+      {onPress ? (
+        <Touchable role={role === 'link' ? 'button' : role} aria-checked={checked} onPress={onPress} style={styles.row}>{content}</Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+type ToggleProps = { label: string; detail?: string; value: boolean; bare?: boolean; onChange(value: boolean): unknown };
+
+export function Toggle({ label, value, onChange, ...props }: ToggleProps): ReactNode {
+  return <ListRow {...props} title={label} role="switch" checked={value} onPress={() => onChange(!value)} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.md },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  track: { width: 48, borderRadius: 14, padding: 3 },
+  thumb: { width: 22, height: 22, borderRadius: 11 },
+});

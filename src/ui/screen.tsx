@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/core/text/translate';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { COLUMN_WIDTH, space, useColors } from './theme';
+
+/** To the screen before, or to the first one when this was opened from outside. */
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+type Props = {
+  title: string;
+  /** A tab's own screen: a large title, and no way back. */
+  root?: boolean;
+  eyebrow?: string;
+  actions?: ReactNode;
+  /** The main action. It stays in sight, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a `List`, which scrolls by itself. */
+  scroll?: boolean;
+  onBack?(): void;
+  children?: ReactNode;
+};
+
+export function Screen({ title, root, eyebrow, actions, footer, scroll = true, onBack = goBack, children }: Props): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
+      <View role="main" style={[styles.column, { paddingTop: insets.top, paddingBottom: root ? 0 : insets.bottom }]}>
+        <Row gap="xs" style={root ? styles.rootHeader : styles.header}>
+          {root ? null : <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
+          <Column grow gap={0}>
+            {eyebrow ? <Text variant="detail" color="muted">{eyebrow}</Text> : null}
+            <Text role="heading" aria-level={1} variant={root ? 'display' : 'title'} numberOfLines={2} maxFontSizeMultiplier={1.4}>{title}</Text>
+          </Column>
+          {actions}
+        </Row>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+        ) : (
+          <Column grow gap={0}>{children}</Column>
+        )}
+        {footer ? <Column gap="sm" style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</Column> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  rootHeader: { padding: space.lg, paddingEnd: space.sm, paddingBottom: space.sm, alignItems: 'flex-end' },
+  header: { padding: space.sm, paddingStart: space.xs },
+  content: { padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxl, gap: space.xl },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1 },
+});
