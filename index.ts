@@ -1,0 +1,3 @@
+import 'intl-pluralrules';
+import './src/tasks';
+import 'expo-router/entry';

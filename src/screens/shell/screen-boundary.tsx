@@ -1,0 +1,40 @@
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Component, type ReactNode } from 'react';
+import { currentLocale, t } from '@/core/text/translate';
+import { Button } from '@/ui/button';
+import { Empty } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { useSettings } from './app-context';
+
+class Boundary extends Component<{ onRetry(): void; children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    const retry = (): void => {
+      this.props.onRetry();
+      this.setState({ failed: false });
+    };
+    return (
+      <Screen title={t('common.appName')}>
+        <Empty icon={CircleAlert} title={t('common.screenFailed')} message={t('common.screenFailedHelp')}>
+          <Button label={t('common.tryAgain')} onPress={retry} />
+        </Empty>
+      </Screen>
+    );
+  }
+}
+
+function ScreenBoundary({ children }: { children: ReactNode }): ReactNode {
+  const { reset } = useQueryErrorResetBoundary();
+  useSettings();
+  return <Boundary key={currentLocale()} onRetry={reset}>{children}</Boundary>;
+}
+
+/** An error stays within its screen, and a new language draws each screen afresh. */
+export const screenLayout = ({ children }: { children: ReactNode }): React.JSX.Element => <ScreenBoundary>{children}</ScreenBoundary>;

@@ -1,0 +1,41 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Settings from 'lucide-react-native/icons/settings';
+import Sun from 'lucide-react-native/icons/sun';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onboarded } from '@/core/cell';
+import { t } from '@/core/text/translate';
+import { useColors } from '@/ui/theme';
+import { useCell } from './app-context';
+import { screenLayout } from './screen-boundary';
+
+const TABS = [
+  { name: 'index', title: 'upNext', Glyph: Sun },
+  { name: 'contacts', title: 'contacts', Glyph: Users },
+  { name: 'statistics', title: 'statistics', Glyph: ChartColumn },
+  { name: 'settings', title: 'settings', Glyph: Settings },
+] as const;
+
+export function TabBar(): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  if (!useCell(onboarded)) return <Redirect href="/welcome" />;
+  return (
+    <Tabs screenLayout={screenLayout}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarStyle: { height: 60 + bottom, paddingTop: 2, backgroundColor: colors.surface, borderColor: colors.hairline },
+      }}>
+      {TABS.map(({ name, title, Glyph }) => (
+        <Tabs.Screen key={name} name={name} options={{ title: t(`common.tabs.${title}`), tabBarIcon: ({ color }) => <Glyph aria-hidden size={22} color={color} /> }} />
+      ))}
+    </Tabs>
+  );
+}
