@@ -21,8 +21,13 @@ export function Touchable({ onPress, style, disabled, ...props }: TouchableProps
     });
   }
   return (
-    <Pressable role="button" {...props} disabled={disabled} onPress={() => void press()}
-      style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.55 }]} />
+    <Pressable
+      role="button"
+      {...props}
+      disabled={disabled}
+      onPress={() => void press()}
+      style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.55 }]}
+    />
   );
 }
 
@@ -47,12 +52,23 @@ type Props = {
   grow?: boolean;
 };
 
-export function Button({ label, spokenLabel, kind = 'primary', icon: Glyph, shape = 'bar', grow, ...props }: Props): ReactNode {
+export function Button({
+  label,
+  spokenLabel,
+  kind = 'primary',
+  icon: Glyph,
+  shape = 'bar',
+  grow,
+  ...props
+}: Props): ReactNode {
   const colors = useColors();
   const { ground, ink } = KINDS[kind];
   return (
-    <Touchable {...props} aria-label={spokenLabel ?? label}
-      style={[styles.button, styles[shape], ground && { backgroundColor: colors[ground] }, grow && { flexGrow: 1 }]}>
+    <Touchable
+      {...props}
+      aria-label={spokenLabel ?? label}
+      style={[styles.button, styles[shape], ground && { backgroundColor: colors[ground] }, grow && { flexGrow: 1 }]}
+    >
       {Glyph ? <Glyph aria-hidden size={shape === 'icon' ? 22 : 20} color={colors[ink]} /> : null}
       {shape === 'icon' ? null : (
         <Text variant={shape === 'tile' ? 'caption' : 'strong'} color={ink} style={{ textAlign: 'center' }}>
@@ -68,7 +84,14 @@ export function IconButton(props: Omit<Props, 'shape'> & { icon: Icon }): ReactN
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    borderRadius: radius.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   bar: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   tile: { flexGrow: 1, minWidth: 60, gap: 2, padding: space.xs },
   icon: {},

@@ -4,17 +4,47 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { space, TOUCH, useColors } from './theme';
 
-type ChipProps = { label: string; spokenLabel?: string; icon?: Icon; selected?: boolean; role?: 'radio' | 'checkbox' | 'button'; onPress(): unknown };
+type ChipProps = {
+  label: string;
+  spokenLabel?: string;
+  icon?: Icon;
+  selected?: boolean;
+  role?: 'radio' | 'checkbox' | 'button';
+  onPress(): unknown;
+};
 
-export function Chip({ label, spokenLabel, icon: Glyph, selected = false, role = 'button', onPress }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  spokenLabel,
+  icon: Glyph,
+  selected = false,
+  role = 'button',
+  onPress,
+}: ChipProps): ReactNode {
   const colors = useColors();
   const ink = selected ? 'onAccent' : 'ink';
   return (
-    <Touchable role={role} aria-label={spokenLabel ?? label} aria-checked={role === 'button' ? undefined : selected} onPress={onPress}
-      style={{ minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' }}>
-      <Row gap="xs" style={{ justifyContent: 'center', borderRadius: 20, paddingHorizontal: 14, paddingVertical: 10, backgroundColor: selected ? colors.accent : colors.sunken }}>
+    <Touchable
+      role={role}
+      aria-label={spokenLabel ?? label}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={onPress}
+      style={{ minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' }}
+    >
+      <Row
+        gap="xs"
+        style={{
+          justifyContent: 'center',
+          borderRadius: 20,
+          paddingHorizontal: 14,
+          paddingVertical: 10,
+          backgroundColor: selected ? colors.accent : colors.sunken,
+        }}
+      >
         {Glyph ? <Glyph aria-hidden size={16} color={colors[ink]} /> : null}
-        <Text variant="label" color={ink}>{label}</Text>
+        <Text variant="label" color={ink}>
+          {label}
+        </Text>
       </Row>
     </Touchable>
   );
@@ -22,16 +52,33 @@ export function Chip({ label, spokenLabel, icon: Glyph, selected = false, role =
 
 export type Option<T> = { value: T; label: string; icon?: Icon };
 
-type ChoiceProps<T> = { label: string; hideLabel?: boolean; options: Option<T>[]; value: T; onChange(value: T): unknown };
+type ChoiceProps<T> = {
+  label: string;
+  hideLabel?: boolean;
+  options: Option<T>[];
+  value: T;
+  onChange(value: T): unknown;
+};
 
 /** One of a few, all in sight. For many, use `Select`. */
 export function Choice<T>({ label, hideLabel, options, value, onChange }: ChoiceProps<T>): ReactNode {
   return (
     <Column gap="xs">
-      {hideLabel ? null : <Text variant="label" color="muted">{label}</Text>}
+      {hideLabel ? null : (
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+      )}
       <Row wrap gap={0} role="radiogroup" aria-label={label} style={{ columnGap: space.sm }}>
         {options.map((option) => (
-          <Chip key={String(option.value)} role="radio" label={option.label} icon={option.icon} selected={option.value === value} onPress={() => onChange(option.value)} />
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
         ))}
       </Row>
     </Column>

@@ -34,7 +34,11 @@ export function DateField({ mode = 'date', value, onChange, ...labelling }: Date
   const text = value ? written() : t('common.choose');
   return (
     <Labelled {...labelling}>
-      <Touchable aria-label={`${labelling.label}: ${text}`} onPress={() => setOpen(!open)} style={[inputStyle(colors, labelling.error), { justifyContent: 'center' }]}>
+      <Touchable
+        aria-label={`${labelling.label}: ${text}`}
+        onPress={() => setOpen(!open)}
+        style={[inputStyle(colors, labelling.error), { justifyContent: 'center' }]}
+      >
         <Text>{text}</Text>
       </Touchable>
       {open ? <DateTimePicker mode={mode} value={shown} onValueChange={pick} onDismiss={() => setOpen(false)} /> : null}

@@ -10,13 +10,25 @@ export function DateField({ mode = 'date', value, onChange, ...labelling }: Date
   const [halfTyped, setHalfTyped] = useState(false);
   return (
     <Labelled {...labelling}>
-      <input type={mode} aria-label={labelling.label} max={mode === 'date' ? '9999-12-31' : undefined} value={halfTyped ? '' : value}
+      <input
+        type={mode}
+        aria-label={labelling.label}
+        max={mode === 'date' ? '9999-12-31' : undefined}
+        value={halfTyped ? '' : value}
         onBlur={() => setHalfTyped(false)}
         onChange={({ target }) => {
           setHalfTyped(target.value === '');
           if (target.value) onChange(target.value);
         }}
-        style={{ ...style, colorScheme, paddingInline: paddingHorizontal, borderStyle: 'solid', boxSizing: 'border-box', fontFamily: 'system-ui, sans-serif' }} />
+        style={{
+          ...style,
+          colorScheme,
+          paddingInline: paddingHorizontal,
+          borderStyle: 'solid',
+          boxSizing: 'border-box',
+          fontFamily: 'system-ui, sans-serif',
+        }}
+      />
     </Labelled>
   );
 }

@@ -7,21 +7,47 @@ import { type Colors, radius, space, TOUCH, useColors } from './theme';
 export type Labelling = { label: string; hideLabel?: boolean; hint?: string; error?: string; grow?: boolean };
 
 /** A control with its label above and its error or hint below. */
-export function Labelled({ label, hideLabel, hint, error, grow, children }: Labelling & { children: ReactNode }): ReactNode {
+export function Labelled({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  children,
+}: Labelling & { children: ReactNode }): ReactNode {
   return (
     <Column gap="xs" grow={grow}>
-      {hideLabel ? null : <Text variant="label" color="muted">{label}</Text>}
+      {hideLabel ? null : (
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+      )}
       {children}
-      {error ? <Text role="alert" variant="detail" color="danger">{error}</Text> : null}
-      {hint && !error ? <Text variant="detail" color="muted">{hint}</Text> : null}
+      {error ? (
+        <Text role="alert" variant="detail" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="detail" color="muted">
+          {hint}
+        </Text>
+      ) : null}
     </Column>
   );
 }
 
 export const inputStyle = (colors: Colors, error?: string) =>
   ({
-    minHeight: TOUCH, minWidth: 0, borderWidth: 1, borderRadius: radius.control, paddingHorizontal: space.md, fontSize: 17,
-    color: colors.ink, backgroundColor: colors.surface, borderColor: error ? colors.danger : colors.outline,
+    minHeight: TOUCH,
+    minWidth: 0,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    paddingHorizontal: space.md,
+    fontSize: 17,
+    color: colors.ink,
+    backgroundColor: colors.surface,
+    borderColor: error ? colors.danger : colors.outline,
   }) satisfies TextStyle;
 
 type Props = Labelling & TextInputProps & { ref?: Ref<TextInput> };
@@ -30,8 +56,16 @@ export function Field({ label, hideLabel, hint, error, grow, ...input }: Props):
   const colors = useColors();
   return (
     <Labelled {...{ label, hideLabel, hint, error, grow }}>
-      <TextInput aria-label={label} placeholder={hideLabel ? label : undefined} placeholderTextColor={colors.muted} {...input}
-        style={[inputStyle(colors, error), input.multiline && { minHeight: 112, paddingVertical: space.md, textAlignVertical: 'top' }]} />
+      <TextInput
+        aria-label={label}
+        placeholder={hideLabel ? label : undefined}
+        placeholderTextColor={colors.muted}
+        {...input}
+        style={[
+          inputStyle(colors, error),
+          input.multiline && { minHeight: 112, paddingVertical: space.md, textAlignVertical: 'top' },
+        ]}
+      />
     </Labelled>
   );
 }
@@ -43,10 +77,14 @@ export function NumberField({ value, onChange, ...props }: NumberProps): ReactNo
   const [typed, setTyped] = useState('');
   const parse = (text: string): number | null => (text.trim() === '' ? null : Number(text));
   return (
-    <Field {...props} inputMode="numeric" value={Object.is(parse(typed), value) ? typed : String(value ?? '')}
+    <Field
+      {...props}
+      inputMode="numeric"
+      value={Object.is(parse(typed), value) ? typed : String(value ?? '')}
       onChangeText={(text) => {
         setTyped(text);
         onChange(parse(text));
-      }} />
+      }}
+    />
   );
 }

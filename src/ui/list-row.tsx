@@ -36,27 +36,59 @@ function Mark({ role, checked }: Pick<Props, 'role' | 'checked'>): ReactNode {
       </View>
     );
   }
-  const Glyph = { button: null, link: ChevronRight, checkbox: checked ? SquareCheck : Square, radio: checked ? Check : null }[role ?? 'button'];
+  const Glyph = {
+    button: null,
+    link: ChevronRight,
+    checkbox: checked ? SquareCheck : Square,
+    radio: checked ? Check : null,
+  }[role ?? 'button'];
   return Glyph ? <Glyph aria-hidden size={22} color={color} /> : null;
 }
 
-export function ListRow({ title, detail, value, icon: Glyph, leading, trailing, danger, role = 'button', checked, bare, onPress }: Props): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  value,
+  icon: Glyph,
+  leading,
+  trailing,
+  danger,
+  role = 'button',
+  checked,
+  bare,
+  onPress,
+}: Props): ReactNode {
   const colors = useColors();
   const content = (
     <>
       {Glyph ? <Glyph aria-hidden size={22} color={danger ? colors.danger : colors.muted} /> : leading}
       <Column grow gap={0}>
-        <Text variant={leading ? 'strong' : 'body'} color={danger ? 'danger' : 'ink'}>{title}</Text>
-        {detail ? <Text variant="detail" color="muted">{detail}</Text> : null}
+        <Text variant={leading ? 'strong' : 'body'} color={danger ? 'danger' : 'ink'}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color="muted">
+            {detail}
+          </Text>
+        ) : null}
       </Column>
-      {value ? <Text color="muted" style={styles.value}>{value}</Text> : null}
+      {value ? (
+        <Text color="muted" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
       <Mark role={role} checked={checked} />
     </>
   );
   return (
-    <Row gap={0} style={[!bare && { borderTopWidth: 1, borderColor: colors.hairline }, !!trailing && { paddingEnd: space.sm }]}>
+    <Row
+      gap={0}
+      style={[!bare && { borderTopWidth: 1, borderColor: colors.hairline }, !!trailing && { paddingEnd: space.sm }]}
+    >
       {onPress ? (
-        <Touchable role={role === 'link' ? 'button' : role} aria-checked={checked} onPress={onPress} style={styles.row}>{content}</Touchable>
+        <Touchable role={role === 'link' ? 'button' : role} aria-checked={checked} onPress={onPress} style={styles.row}>
+          {content}
+        </Touchable>
       ) : (
         <View style={styles.row}>{content}</View>
       )}
@@ -65,14 +97,28 @@ export function ListRow({ title, detail, value, icon: Glyph, leading, trailing, 
   );
 }
 
-type ToggleProps = { label: string; detail?: string; value: boolean; bare?: boolean; onChange(value: boolean): unknown };
+type ToggleProps = {
+  label: string;
+  detail?: string;
+  value: boolean;
+  bare?: boolean;
+  onChange(value: boolean): unknown;
+};
 
 export function Toggle({ label, value, onChange, ...props }: ToggleProps): ReactNode {
   return <ListRow {...props} title={label} role="switch" checked={value} onPress={() => onChange(!value)} />;
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
   value: { maxWidth: '50%', textAlign: 'right' },
   track: { width: 48, borderRadius: 14, padding: 3 },
   thumb: { width: 22, height: 22, borderRadius: 11 },

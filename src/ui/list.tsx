@@ -7,6 +7,11 @@ const padding = { padding: space.lg, paddingTop: space.sm, paddingBottom: space.
 /** For any number of rows. Rows are recycled, so they keep no state of their own. */
 export function List<Item>(props: FlashListProps<Item>): ReactNode {
   return (
-    <FlashList keyboardShouldPersistTaps="handled" maintainVisibleContentPosition={{ disabled: true }} contentContainerStyle={padding} {...props} />
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={padding}
+      {...props}
+    />
   );
 }

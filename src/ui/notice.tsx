@@ -16,7 +16,11 @@ export function Notice({ icon: Glyph, title, message, error, children }: Props &
         <Glyph aria-hidden size={22} color={error ? colors.danger : colors.accent} />
         <Column grow gap="xs">
           <Text variant="strong">{title}</Text>
-          {message ? <Text variant="detail" color="muted">{message}</Text> : null}
+          {message ? (
+            <Text variant="detail" color="muted">
+              {message}
+            </Text>
+          ) : null}
         </Column>
       </Row>
       {children ? <Row wrap>{children}</Row> : null}
@@ -32,8 +36,14 @@ export function Empty({ icon: Glyph, title, message, children }: Props): ReactNo
       <View style={{ alignSelf: 'center', padding: space.xl, borderRadius: 48, backgroundColor: colors.accentTint }}>
         <Glyph aria-hidden size={40} strokeWidth={1.5} color={colors.accent} />
       </View>
-      <Text variant="title" style={{ textAlign: 'center' }}>{title}</Text>
-      {message ? <Text color="muted" style={{ textAlign: 'center' }}>{message}</Text> : null}
+      <Text variant="title" style={{ textAlign: 'center' }}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" style={{ textAlign: 'center' }}>
+          {message}
+        </Text>
+      ) : null}
       <Column gap="sm">{children}</Column>
     </Column>
   );
@@ -43,9 +53,20 @@ export function Empty({ icon: Glyph, title, message, children }: Props): ReactNo
 export function Badge({ icon: Glyph, label }: { icon: Icon; label: string }): ReactNode {
   const colors = useColors();
   return (
-    <Row gap="xs" style={{ alignSelf: 'flex-start', borderRadius: 12, paddingHorizontal: space.sm, paddingVertical: 2, backgroundColor: colors.warmTint }}>
+    <Row
+      gap="xs"
+      style={{
+        alignSelf: 'flex-start',
+        borderRadius: 12,
+        paddingHorizontal: space.sm,
+        paddingVertical: 2,
+        backgroundColor: colors.warmTint,
+      }}
+    >
       <Glyph aria-hidden size={14} color={colors.warm} />
-      <Text variant="caption" color="warm">{label}</Text>
+      <Text variant="caption" color="warm">
+        {label}
+      </Text>
     </Row>
   );
 }

@@ -26,7 +26,16 @@ type Props = {
   children?: ReactNode;
 };
 
-export function Screen({ title, root, eyebrow, actions, footer, scroll = true, onBack = goBack, children }: Props): ReactNode {
+export function Screen({
+  title,
+  root,
+  eyebrow,
+  actions,
+  footer,
+  scroll = true,
+  onBack = goBack,
+  children,
+}: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
@@ -35,17 +44,37 @@ export function Screen({ title, root, eyebrow, actions, footer, scroll = true, o
         <Row gap="xs" style={root ? styles.rootHeader : styles.header}>
           {root ? null : <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
           <Column grow gap={0}>
-            {eyebrow ? <Text variant="detail" color="muted">{eyebrow}</Text> : null}
-            <Text role="heading" aria-level={1} variant={root ? 'display' : 'title'} numberOfLines={2} maxFontSizeMultiplier={1.4}>{title}</Text>
+            {eyebrow ? (
+              <Text variant="detail" color="muted">
+                {eyebrow}
+              </Text>
+            ) : null}
+            <Text
+              role="heading"
+              aria-level={1}
+              variant={root ? 'display' : 'title'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
           </Column>
           {actions}
         </Row>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
         ) : (
-          <Column grow gap={0}>{children}</Column>
+          <Column grow gap={0}>
+            {children}
+          </Column>
         )}
-        {footer ? <Column gap="sm" style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</Column> : null}
+        {footer ? (
+          <Column gap="sm" style={[styles.footer, { borderColor: colors.hairline }]}>
+            {footer}
+          </Column>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -15,15 +15,30 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
-        <View style={{ flexGrow: 1, minHeight: insets.top + space.xl }} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          style={{ flexGrow: 1, minHeight: insets.top + space.xl }}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
-            <Text role="heading" aria-level={2} variant="title" style={{ flex: 1 }}>{title}</Text>
+            <Text role="heading" aria-level={2} variant="title" style={{ flex: 1 }}>
+              {title}
+            </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -52,7 +67,14 @@ export function useConfirm(): { confirm(question: Question): Promise<boolean>; d
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
   header: { paddingStart: space.lg, paddingEnd: space.sm, paddingTop: space.md },
   content: { padding: space.lg, paddingTop: space.sm, gap: space.md },
 });

@@ -1,17 +1,39 @@
 import { useColorScheme } from 'react-native';
 
 const light = {
-  background: '#FAF7F2', surface: '#FFFFFF', sunken: '#F1ECE4', ink: '#26231F', muted: '#655E55',
-  accent: '#2B6A5B', onAccent: '#FFFFFF', accentTint: '#E0EEE8', warm: '#85560F', warmTint: '#FAEBCF',
-  danger: '#A93A2E', outline: '#8A8277', hairline: '#E6E0D6', scrim: '#26231F80',
+  background: '#FAF7F2',
+  surface: '#FFFFFF',
+  sunken: '#F1ECE4',
+  ink: '#26231F',
+  muted: '#655E55',
+  accent: '#2B6A5B',
+  onAccent: '#FFFFFF',
+  accentTint: '#E0EEE8',
+  warm: '#85560F',
+  warmTint: '#FAEBCF',
+  danger: '#A93A2E',
+  outline: '#8A8277',
+  hairline: '#E6E0D6',
+  scrim: '#26231F80',
 };
 
 export type Colors = typeof light;
 
 const dark: Colors = {
-  background: '#171614', surface: '#211F1C', sunken: '#2B2925', ink: '#F1ECE4', muted: '#B0A89C',
-  accent: '#86CBB6', onAccent: '#0F2620', accentTint: '#1F3730', warm: '#E9BE78', warmTint: '#3A2E18',
-  danger: '#F2998C', outline: '#837C71', hairline: '#34312C', scrim: '#000000A0',
+  background: '#171614',
+  surface: '#211F1C',
+  sunken: '#2B2925',
+  ink: '#F1ECE4',
+  muted: '#B0A89C',
+  accent: '#86CBB6',
+  onAccent: '#0F2620',
+  accentTint: '#1F3730',
+  warm: '#E9BE78',
+  warmTint: '#3A2E18',
+  danger: '#F2998C',
+  outline: '#837C71',
+  hairline: '#34312C',
+  scrim: '#000000A0',
 };
 
 export const useIsDark = (): boolean => useColorScheme() === 'dark';

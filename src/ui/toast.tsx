@@ -17,16 +17,37 @@ export function showToast(content: Content): void {
 function Message({ message, actions = [], error }: Content): ReactNode {
   const colors = useColors();
   return (
-    <Row gap={0} role="alert" aria-live="polite"
-      style={{ width: '92%', maxWidth: COLUMN_WIDTH - space.xxl, minHeight: TOUCH, borderRadius: radius.control, backgroundColor: error ? colors.danger : colors.ink }}>
-      <Text variant="detail" color="background" style={{ flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md }}>{message}</Text>
+    <Row
+      gap={0}
+      role="alert"
+      aria-live="polite"
+      style={{
+        width: '92%',
+        maxWidth: COLUMN_WIDTH - space.xxl,
+        minHeight: TOUCH,
+        borderRadius: radius.control,
+        backgroundColor: error ? colors.danger : colors.ink,
+      }}
+    >
+      <Text
+        variant="detail"
+        color="background"
+        style={{ flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md }}
+      >
+        {message}
+      </Text>
       {actions.map(({ label, onPress }) => (
-        <Touchable key={label} style={{ minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: space.md }}
+        <Touchable
+          key={label}
+          style={{ minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: space.md }}
           onPress={() => {
             Toast.hide();
             return onPress();
-          }}>
-          <Text variant="label" color="accentTint">{label}</Text>
+          }}
+        >
+          <Text variant="label" color="accentTint">
+            {label}
+          </Text>
         </Touchable>
       ))}
     </Row>
@@ -39,5 +60,13 @@ const config: ToastConfig = { app: ({ props, isVisible }) => (isVisible ? <Messa
 const ABOVE_BARS = 84;
 
 export function ToastHost(): ReactNode {
-  return <Toast config={config} type="app" position="bottom" swipeable={false} bottomOffset={useSafeAreaInsets().bottom + ABOVE_BARS} />;
+  return (
+    <Toast
+      config={config}
+      type="app"
+      position="bottom"
+      swipeable={false}
+      bottomOffset={useSafeAreaInsets().bottom + ABOVE_BARS}
+    />
+  );
 }

@@ -21,11 +21,14 @@ function watch({ store, jobs }: App, refresh: () => void): () => void {
   function awaitMidnight(): void {
     const { now, today, zone } = store.moment();
     clearTimeout(midnight);
-    midnight = setTimeout(() => {
-      refresh();
-      void jobs.trigger('midnight');
-      awaitMidnight();
-    }, startOfDay(addDays(today, 1), zone) - now + 1000);
+    midnight = setTimeout(
+      () => {
+        refresh();
+        void jobs.trigger('midnight');
+        awaitMidnight();
+      },
+      startOfDay(addDays(today, 1), zone) - now + 1000,
+    );
   }
   awaitMidnight();
   const stopWrites = store.subscribe((change) => change === 'data' && refresh());
@@ -61,7 +64,14 @@ export function Root(): ReactNode {
   const { background } = useColors();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const [state, setState] = useState<{ app: App } | { error: unknown } | null>(null);
-  const open = useCallback(() => void boot().then((app) => setState({ app }), (error: unknown) => setState({ error })), []);
+  const open = useCallback(
+    () =>
+      void boot().then(
+        (app) => setState({ app }),
+        (error: unknown) => setState({ error }),
+      ),
+    [],
+  );
   useEffect(open, [open]);
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background } }}>

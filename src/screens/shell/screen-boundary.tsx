@@ -33,8 +33,14 @@ class Boundary extends Component<{ onRetry(): void; children: ReactNode }, { fai
 function ScreenBoundary({ children }: { children: ReactNode }): ReactNode {
   const { reset } = useQueryErrorResetBoundary();
   useSettings();
-  return <Boundary key={currentLocale()} onRetry={reset}>{children}</Boundary>;
+  return (
+    <Boundary key={currentLocale()} onRetry={reset}>
+      {children}
+    </Boundary>
+  );
 }
 
 /** An error stays within its screen, and a new language draws each screen afresh. */
-export const screenLayout = ({ children }: { children: ReactNode }): React.JSX.Element => <ScreenBoundary>{children}</ScreenBoundary>;
+export const screenLayout = ({ children }: { children: ReactNode }): React.JSX.Element => (
+  <ScreenBoundary>{children}</ScreenBoundary>
+);

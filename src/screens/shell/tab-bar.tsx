@@ -24,17 +24,31 @@ export function TabBar(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   if (!useCell(onboarded)) return <Redirect href="/welcome" />;
   return (
-    <Tabs screenLayout={screenLayout}
+    <Tabs
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
-        tabBarStyle: { height: 60 + bottom, paddingTop: 2, backgroundColor: colors.surface, borderColor: colors.hairline },
-      }}>
+        tabBarStyle: {
+          height: 60 + bottom,
+          paddingTop: 2,
+          backgroundColor: colors.surface,
+          borderColor: colors.hairline,
+        },
+      }}
+    >
       {TABS.map(({ name, title, Glyph }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: t(`common.tabs.${title}`), tabBarIcon: ({ color }) => <Glyph aria-hidden size={22} color={color} /> }} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(`common.tabs.${title}`),
+            tabBarIcon: ({ color }) => <Glyph aria-hidden size={22} color={color} />,
+          }}
+        />
       ))}
     </Tabs>
   );

@@ -5,7 +5,8 @@ import { t } from '@/core/text/translate';
 import { showToast, type ToastAction } from '@/ui/toast';
 import { useStore } from './app-context';
 
-export const messageOf = (error: unknown): string => (error instanceof Refusal ? error.message : t('common.writeFailed'));
+export const messageOf = (error: unknown): string =>
+  error instanceof Refusal ? error.message : t('common.writeFailed');
 
 export function showFailure(error: unknown): null {
   showToast({ message: messageOf(error), error: true });
@@ -14,7 +15,8 @@ export function showFailure(error: unknown): null {
 
 /** Confirms a write, with Undo. */
 export function offerUndo(written: Written<unknown>, message: string, ...more: ToastAction[]): void {
-  const undo = (): Promise<unknown> => written.undo().then(() => showToast({ message: t('common.undone') }), showFailure);
+  const undo = (): Promise<unknown> =>
+    written.undo().then(() => showToast({ message: t('common.undone') }), showFailure);
   showToast({ message, actions: [...more, { label: t('common.undo'), onPress: undo }] });
 }
 

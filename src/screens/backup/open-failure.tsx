@@ -1,0 +1,1 @@
+export const OpenFailure = (_props: { error: unknown; retry(): void }): null => null;

@@ -1,0 +1,1 @@
+export const LinksSection = (_props: { contactId: string }): null => null;

@@ -1,0 +1,1 @@
+export const MeetingsSection = (_props: { contactId?: string }): null => null;

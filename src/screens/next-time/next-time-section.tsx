@@ -1,0 +1,1 @@
+export const NextTimeSection = (_props: { contactId: string }): null => null;
