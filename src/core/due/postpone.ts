@@ -1,8 +1,8 @@
-import type { Writer } from '../context';
+import type { Reader, Writer } from '../context';
 import { type Day, laterDay } from '../day';
 import { Refusal } from '../refusal';
 import { t } from '../text/translate';
-import { addInterval } from './interval';
+import { addInterval, effectiveInterval, type Interval, MAX_INTERVAL_VALUE } from './interval';
 import { readTimings } from './reschedule';
 
 /** Hides the person until that day. Their due day stays, and so do their events. */
@@ -36,4 +36,19 @@ export async function skipRound(writer: Writer, id: string): Promise<Day> {
     .where('id', '=', id)
     .execute();
   return nextDueAt;
+}
+
+const POSTPONES_BEFORE_OFFER = 3;
+
+/** About twice the interval, once the person has been put off a few times running. Otherwise null. */
+export async function readLongerInterval({ db }: Reader, id: string): Promise<Interval | null> {
+  const person = await db
+    .selectFrom('contacts')
+    .innerJoin('circles', 'circles.id', 'contacts.circleId')
+    .select(['postponeCount', 'intervalValue', 'intervalUnit', 'intervalOverrideValue', 'intervalOverrideUnit'])
+    .where('contacts.id', '=', id)
+    .executeTakeFirst();
+  if (!person || person.postponeCount < POSTPONES_BEFORE_OFFER) return null;
+  const { value, unit } = effectiveInterval(person);
+  return value * 2 <= MAX_INTERVAL_VALUE ? { value: value * 2, unit } : null;
 }
