@@ -5,7 +5,7 @@ import { onboarded } from '@/core/cell';
 import { openTestApp } from '../app';
 import type { FakeDevice, FakeOptions } from '../fakes/device';
 
-let mockApp;
+let mockApp: Awaited<ReturnType<typeof openTestApp>>;
 // The screens get the real app, opened on the fake device.
 jest.mock('@/boot', () => ({ boot: async () => mockApp }));
 

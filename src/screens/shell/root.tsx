@@ -10,6 +10,7 @@ import { startOfDay } from '@/core/time';
 import { useColors, useIsDark } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { OpenFailure } from '../backup/open-failure';
+import { AttemptQuestion } from '../reach/attempt-question';
 import { ReminderHost } from '../reminders/reminder-host';
 import { AppContext } from './app-context';
 import { screenLayout } from './screen-boundary';
@@ -55,6 +56,7 @@ function OpenApp({ app }: { app: App }): ReactNode {
       <QueryClientProvider client={client}>
         <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout} />
         <ReminderHost />
+        <AttemptQuestion />
       </QueryClientProvider>
     </AppContext>
   );

@@ -4,10 +4,10 @@ export const upNext = {
   celebrations: 'Birthdays and anniversaries',
   search: 'Search or log anyone',
   allCircles: 'All',
-  circleFilter: 'Circle',
+  circleFilter: 'Filter by circle',
   fromNotification: 'From your reminder',
   showEveryone: 'Show everyone',
-  moreOverdue: 'Show {{count}} more',
+  moreOverdue: 'Show more ({{count}})',
   lastTime: 'Last time: {{topic}}',
   nextTime: 'Next time: {{note}}',
   giftIdea: 'Gift idea: {{note}}',
@@ -53,7 +53,6 @@ export const upNext = {
   },
   freshStart: {
     title: 'Fresh start',
-    offer: 'Life gets busy. Spread these people over the coming weeks.',
     explain:
       'The {{count}} overdue people get new days between tomorrow and {{date}}, closest first. Nothing is logged.',
     action: 'Spread them out',

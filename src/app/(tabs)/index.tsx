@@ -1,0 +1,1 @@
+export { UpNextScreen as default } from '@/screens/up-next/up-next-screen';

@@ -1,0 +1,1 @@
+export { JustOneScreen as default } from '@/screens/up-next/just-one-screen';

@@ -1,0 +1,31 @@
+import type { Reader, Writer } from '../context';
+import type { Day } from '../day';
+import { addLog } from '../logs/writes';
+import { type Attempt, openAttempts } from './reach-out';
+
+/** Null for someone who has since been deleted. */
+export async function readName({ db }: Reader, id: string): Promise<string | null> {
+  return (await db.selectFrom('contacts').select('name').where('id', '=', id).executeTakeFirst())?.name ?? null;
+}
+
+export async function dropAttempt(writer: Writer, { contactId }: Attempt): Promise<void> {
+  writer.setCell(
+    openAttempts,
+    writer.cell(openAttempts).filter((attempt) => attempt.contactId !== contactId),
+  );
+}
+
+/** Logs it with the time and channel that it had. The due day is null for someone with no interval. */
+export async function confirmAttempt(
+  writer: Writer,
+  { contactId, channel, at }: Attempt,
+): Promise<{ logId: string; due: Day | null }> {
+  const occurredAt = Math.min(at, writer.now);
+  const [logId = ''] = await addLog(writer, { contactIds: [contactId], occurredAt, channel, agenda: '', notes: '' });
+  const person = await writer.db
+    .selectFrom('contacts')
+    .select(['nextDueAt', 'mode'])
+    .where('id', '=', contactId)
+    .executeTakeFirstOrThrow();
+  return { logId, due: person.mode === 'keepInTouch' ? person.nextDueAt : null };
+}

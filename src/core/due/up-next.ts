@@ -1,0 +1,114 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { byContact, type Contact } from '../contacts/contact';
+import { REACHABLE_COLUMNS, type Reachable } from '../contacts/reach';
+import type { Reader } from '../context';
+import { among } from '../database/bulk';
+import type { Tables } from '../database/tables';
+import { closeEvent, type Occurrence } from '../events/event';
+import { readEventsByContact } from '../events/reads';
+import { oneLine } from '../text/characters';
+
+/** Someone as Up next shows them, with something to talk about. */
+export type DuePerson = Reachable &
+  Pick<Contact, 'id' | 'name' | 'nextDueAt' | 'snoozedUntil' | 'lastContactAt'> & {
+    circleName: string;
+    color: string;
+    topic: string;
+    event: Occurrence | null;
+    nextTime: string[];
+    giftIdeas: string[];
+  };
+
+export type Scope = { circleId: string | null; ids: string[] | null };
+
+/** Everyone who is kept in touch with and not snoozed. */
+export function awake({ db, today }: Reader, scope?: Scope): SelectQueryBuilder<Tables, 'contacts', object> {
+  let people = db
+    .selectFrom('contacts')
+    .where('mode', '=', 'keepInTouch')
+    .where((row) => row.or([row('snoozedUntil', 'is', null), row('snoozedUntil', '<=', today)]));
+  // The plus keeps SQLite on the index that is already in due order.
+  if (scope?.circleId) people = people.where(sql`+circleId`, '=', scope.circleId);
+  return scope?.ids ? people.where('contacts.id', 'in', among(scope.ids)) : people;
+}
+
+const TOPIC_LENGTH = 300;
+
+/** In the order of `ids`. */
+export async function readDuePeople(reader: Reader, ids: string[]): Promise<DuePerson[]> {
+  const { db, today } = reader;
+  const lastSaid = sql<string | null>`(
+    select substr(coalesce(agenda || iif(logs.notes = '', '', ': '), '') || logs.notes, 1, ${TOPIC_LENGTH}) from logs
+    where contactId = contacts.id and logs.searchText <> '' order by occurredAt desc, logs.rowid desc limit 1)`;
+  const rows = await db
+    .selectFrom('contacts')
+    .innerJoin('circles', 'circles.id', 'contacts.circleId')
+    .select(['contacts.id', 'contacts.name', 'nextDueAt', 'snoozedUntil', 'lastContactAt', ...REACHABLE_COLUMNS])
+    .select(['circles.name as circleName', 'color', lastSaid.as('topic')])
+    .where('contacts.id', 'in', among(ids))
+    .execute();
+  const events = await readEventsByContact(reader, ids);
+  const notes = byContact(
+    await db
+      .selectFrom('nextTimeNotes')
+      .select(['contactId', 'text', 'isGiftIdea'])
+      .where('contactId', 'in', among(ids))
+      .where('doneAt', 'is', null)
+      .orderBy('createdAt', 'desc')
+      .execute(),
+  );
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => {
+    const row = byId.get(id);
+    if (!row) return [];
+    const event = closeEvent(events.get(id) ?? [], today);
+    const texts = (gift: boolean): string[] =>
+      (notes.get(id) ?? []).filter((note) => note.isGiftIdea === gift).map((note) => note.text);
+    const giftIdeas = event && event.event.type !== 'custom' ? texts(true) : [];
+    return { ...row, topic: oneLine(row.topic ?? ''), event, nextTime: texts(false), giftIdeas };
+  });
+}
+
+export const DUE_GROUPS = ['overdue', 'today', 'upcoming'] as const;
+export type DueGroup = (typeof DUE_GROUPS)[number];
+
+export type UpNext = {
+  hasContacts: boolean;
+  overdueCount: number;
+  groups: Record<DueGroup, { people: DuePerson[]; hasMore: boolean }>;
+};
+
+export async function readUpNext(reader: Reader, scope: Scope, limits: Record<DueGroup, number>): Promise<UpNext> {
+  const { db, today } = reader;
+  const within = (comparison: '<' | '=' | '>'): ReturnType<typeof awake> =>
+    awake(reader, scope).where('nextDueAt', comparison, today);
+  const ids = (comparison: '<' | '=' | '>', limit: number) =>
+    sql<string>`(select json_group_array(id) from ${within(comparison)
+      .select('id')
+      .orderBy('nextDueAt')
+      .limit(limit + 1)})`;
+  const found = await db
+    .selectNoFrom([
+      sql<number>`exists (select 1 from contacts)`.as('hasContacts'),
+      within('<').select(sql<number>`count(*)`.as('count')).as('overdueCount'),
+      ids('<', limits.overdue).as('overdue'),
+      ids('=', limits.today).as('today'),
+      ids('>', limits.upcoming).as('upcoming'),
+    ])
+    .executeTakeFirstOrThrow();
+
+  const idsIn = (group: DueGroup): string[] => JSON.parse(found[group]);
+  const people = await readDuePeople(
+    reader,
+    DUE_GROUPS.flatMap((group) => idsIn(group).slice(0, limits[group])),
+  );
+  function groupOf(group: DueGroup): UpNext['groups'][DueGroup] {
+    const members = new Set(idsIn(group));
+    return { people: people.filter(({ id }) => members.has(id)), hasMore: members.size > limits[group] };
+  }
+  return {
+    hasContacts: found.hasContacts === 1,
+    overdueCount: found.overdueCount ?? 0,
+    groups: { overdue: groupOf('overdue'), today: groupOf('today'), upcoming: groupOf('upcoming') },
+  };
+}

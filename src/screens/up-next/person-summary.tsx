@@ -1,0 +1,40 @@
+import Cake from 'lucide-react-native/icons/cake';
+import type { ReactNode } from 'react';
+import { dueLabel } from '@/core/due/label';
+import type { DuePerson } from '@/core/due/up-next';
+import { describeOccurrence } from '@/core/events/label';
+import { joinFacts } from '@/core/text/format';
+import { t } from '@/core/text/translate';
+import { Avatar } from '@/ui/avatar';
+import { Column, Row } from '@/ui/layout';
+import { Badge } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { useStore } from '../shell/app-context';
+
+/** Who it is, when they are due, and what there is to talk about, on up to `lines` lines of each kind. */
+export function PersonSummary({ person, lines }: { person: DuePerson; lines: number }): ReactNode {
+  const moment = useStore().moment();
+  const { name, color, circleName, event, topic, nextTime, giftIdeas } = person;
+  const talk = (text: string, ink: 'ink' | 'muted'): ReactNode => (
+    <Text variant="detail" color={ink} numberOfLines={lines}>
+      {text}
+    </Text>
+  );
+  return (
+    <Row gap="md" style={{ alignItems: 'flex-start' }}>
+      <Avatar name={name} color={color} />
+      <Column grow gap={0} style={{ gap: 2 }}>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="detail" color="muted">
+          {joinFacts(circleName, dueLabel(person, moment))}
+        </Text>
+        {event ? <Badge icon={Cake} label={describeOccurrence(event, moment.today)} /> : null}
+        {giftIdeas.length > 0 ? talk(t('upNext.giftIdea', { note: joinFacts(...giftIdeas) }), 'ink') : null}
+        {nextTime.length > 0 ? talk(t('upNext.nextTime', { note: joinFacts(...nextTime) }), 'ink') : null}
+        {topic && lines > 1 ? talk(t('upNext.lastTime', { topic }), 'muted') : null}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { readCircles } from '@/core/circles/reads';
+import { MANY_OVERDUE } from '@/core/due/catch-up';
+import type { Scope, UpNext } from '@/core/due/up-next';
+import { changeSettings } from '@/core/settings/writes';
+import { formatDay } from '@/core/text/format';
+import { t } from '@/core/text/translate';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/chips';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { BackupCards } from '../backup/backup-cards';
+import { MeetingsSection } from '../meetings/meetings-section';
+import { ReminderCards } from '../reminders/reminder-cards';
+import { useSettings, useStore } from '../shell/app-context';
+import { useRead } from '../shell/use-read';
+import { useWrite } from '../shell/use-write';
+import { SuggestionsCard } from '../suggestions/suggestions-card';
+import { SortCard } from '../tidy/sort-card';
+import { FreshStartButton } from './fresh-start-button';
+
+function PausedCard(): ReactNode {
+  const write = useWrite();
+  const { today } = useStore().moment();
+  const { pausedUntil } = useSettings();
+  if (!pausedUntil || pausedUntil <= today) return null;
+  return (
+    <Notice icon={Pause} title={t('upNext.paused', { date: formatDay(pausedUntil, today) })}>
+      <Button kind="tinted" label={t('upNext.resume')} onPress={() => write(changeSettings, { pausedUntil: null })} />
+    </Notice>
+  );
+}
+
+function CircleFilter({ value, onChange }: { value: string | null; onChange(id: string | null): void }): ReactNode {
+  const circles = useRead(readCircles) ?? [];
+  const options = [
+    { value: null, label: t('upNext.allCircles') },
+    ...circles.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <Choice hideLabel label={t('upNext.circleFilter')} options={options} value={value} onChange={onChange} />
+    </ScrollView>
+  );
+}
+
+type Props = { upNext: UpNext; scope: Scope; filtering: boolean; onCircle(id: string | null): void };
+
+export function UpNextHeader({ upNext, scope, filtering, onCircle }: Props): ReactNode {
+  const due = upNext.overdueCount + upNext.groups.today.people.length;
+  return (
+    <Column>
+      {filtering ? <CircleFilter value={scope.circleId} onChange={onCircle} /> : null}
+      <ReminderCards />
+      <PausedCard />
+      <SuggestionsCard />
+      <SortCard />
+      <MeetingsSection />
+      {scope.ids ? (
+        <Row>
+          <Text color="muted" style={{ flex: 1 }}>
+            {t('upNext.fromNotification')}
+          </Text>
+          <Button kind="tinted" label={t('upNext.showEveryone')} onPress={() => router.setParams({ people: '' })} />
+        </Row>
+      ) : null}
+      {upNext.hasContacts && due === 0 ? <Text color="muted">{t('upNext.nobodyDue')}</Text> : null}
+      {due > 1 && !scope.ids ? (
+        <Row wrap>
+          <Button
+            grow
+            kind="tinted"
+            icon={Coffee}
+            label={t('upNext.justOne.title')}
+            onPress={() => router.push('/just-one')}
+          />
+          {upNext.overdueCount >= MANY_OVERDUE ? <FreshStartButton count={upNext.overdueCount} scope={scope} /> : null}
+        </Row>
+      ) : null}
+      <BackupCards />
+    </Column>
+  );
+}

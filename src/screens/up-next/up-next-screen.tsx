@@ -1,0 +1,132 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import BookUser from 'lucide-react-native/icons/book-user';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { type Celebration, readCelebrations } from '@/core/due/celebrations';
+import { type DuePerson, readUpNext } from '@/core/due/up-next';
+import { describeOccurrence } from '@/core/events/label';
+import { formatDayAs, joinFacts } from '@/core/text/format';
+import { t } from '@/core/text/translate';
+import { Avatar } from '@/ui/avatar';
+import { Button, IconButton } from '@/ui/button';
+import { Card, Heading } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
+import { Empty } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { space } from '@/ui/theme';
+import { SnoozeSheet } from '../reach/snooze-sheet';
+import { useStore } from '../shell/app-context';
+import { useRead } from '../shell/use-read';
+import { DueRow } from './due-row';
+import { type Item, itemsOf, type Section } from './items';
+import { UpNextHeader } from './up-next-header';
+
+// Few overdue people at first, so that Today stays in reach.
+const FIRST_LIMITS: Record<Section, number> = { overdue: 3, today: 10, celebrations: 3, upcoming: 12 };
+
+function CelebrationRow({ celebration }: { celebration: Celebration }): ReactNode {
+  const { today } = useStore().moment();
+  const { name, color, contactId, giftIdea } = celebration;
+  return (
+    <ListRow
+      bare
+      leading={<Avatar name={name} color={color} />}
+      title={name}
+      detail={joinFacts(describeOccurrence(celebration, today), giftIdea && t('upNext.giftIdea', { note: giftIdea }))}
+      onPress={() => router.push(`/contact/${encodeURIComponent(contactId)}`)}
+    />
+  );
+}
+
+function NoContacts(): ReactNode {
+  return (
+    <Empty icon={BookUser} title={t('upNext.emptyTitle')} message={t('upNext.emptyMessage')}>
+      <Button label={t('upNext.import')} onPress={() => router.push('/import')} />
+      <Button kind="tinted" label={t('upNext.add')} onPress={() => router.push('/contact/new')} />
+    </Empty>
+  );
+}
+
+export function UpNextScreen(): ReactNode {
+  const { today } = useStore().moment();
+  const { people } = useLocalSearchParams<{ people?: string }>();
+  const [filter, setFilter] = useState<{ circleId: string | null } | null>(null);
+  const [limits, setLimits] = useState(FIRST_LIMITS);
+  const [expandedId, setExpandedId] = useState<string | null>(null);
+  const [snoozing, setSnoozing] = useState<DuePerson | null>(null);
+  const scope = { circleId: filter?.circleId ?? null, ids: people ? String(people).split(',') : null };
+  const upNext = useRead(
+    readUpNext,
+    scope,
+    scope.ids ? { ...limits, overdue: Math.max(limits.overdue, limits.today) } : limits,
+  );
+  const celebrations = useRead(readCelebrations, scope) ?? [];
+  const grow = (section: Section): void => setLimits({ ...limits, [section]: limits[section] * 2 + 10 });
+
+  function renderItem({ item }: { item: Item }): React.JSX.Element {
+    if (item.kind === 'heading')
+      return (
+        <View style={{ paddingTop: space.lg, paddingBottom: space.sm }}>
+          <Heading>{item.title}</Heading>
+        </View>
+      );
+    if (item.kind === 'more') return <Button kind="plain" label={item.label} onPress={() => grow(item.section)} />;
+    return (
+      <Card first={item.first} last={item.last}>
+        {item.kind === 'celebration' ? (
+          <CelebrationRow celebration={item.celebration} />
+        ) : (
+          <DueRow
+            person={item.person}
+            onSnooze={() => setSnoozing(item.person)}
+            onExpand={item.kind === 'upcoming' && item.key !== expandedId ? () => setExpandedId(item.key) : undefined}
+          />
+        )}
+      </Card>
+    );
+  }
+
+  const actions = upNext?.hasContacts && (
+    <>
+      <IconButton
+        icon={ListFilter}
+        kind={filter ? 'tinted' : 'quiet'}
+        label={t('upNext.circleFilter')}
+        onPress={() => setFilter(filter ? null : { circleId: null })}
+      />
+      <IconButton icon={Search} label={t('upNext.search')} onPress={() => router.push('/search')} />
+    </>
+  );
+  return (
+    <Screen
+      root
+      scroll={false}
+      title={t('common.tabs.upNext')}
+      eyebrow={formatDayAs(today, 'weekdayAndDate')}
+      actions={actions}
+    >
+      {upNext ? (
+        <List
+          data={itemsOf(upNext, celebrations, limits.celebrations)}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.kind}
+          onEndReached={() => upNext.groups.upcoming.hasMore && grow('upcoming')}
+          ListHeaderComponent={
+            <UpNextHeader
+              upNext={upNext}
+              scope={scope}
+              filtering={filter !== null}
+              onCircle={(circleId) => setFilter({ circleId })}
+            />
+          }
+          ListEmptyComponent={upNext.hasContacts ? null : <NoContacts />}
+        />
+      ) : null}
+      {snoozing ? <SnoozeSheet person={snoozing} onClose={() => setSnoozing(null)} /> : null}
+    </Screen>
+  );
+}
