@@ -33,11 +33,10 @@ export async function editCircle(writer: Writer, id: string, fields: Partial<Cir
   );
 }
 
-/** One place up (-1) or down (1). */
-export async function moveCircle(writer: Writer, id: string, step: -1 | 1): Promise<void> {
+export async function moveCircleUp(writer: Writer, id: string): Promise<void> {
   const ids = (await readCircles(writer)).map((circle) => circle.id);
   const others = ids.filter((other) => other !== id);
-  others.splice(Math.max(0, ids.indexOf(id) + step), 0, id);
+  others.splice(Math.max(0, ids.indexOf(id) - 1), 0, id);
   await updateRows(
     writer.db,
     'circles',

@@ -34,16 +34,14 @@ export function itemsOf(
       person,
       ...placeOf(index, rows),
     }));
-  const dates = celebrations
-    .slice(0, celebrationLimit)
-    .map(
-      (celebration, index, rows): Item => ({
-        key: `event ${celebration.id}`,
-        kind: 'celebration',
-        celebration,
-        ...placeOf(index, rows),
-      }),
-    );
+  const dates = celebrations.slice(0, celebrationLimit).map(
+    (celebration, index, rows): Item => ({
+      key: `event ${celebration.id}`,
+      kind: 'celebration',
+      celebration,
+      ...placeOf(index, rows),
+    }),
+  );
   const hiddenOverdue = overdueCount - groups.overdue.people.length;
   return [
     ...section(

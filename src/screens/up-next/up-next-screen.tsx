@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import BookUser from 'lucide-react-native/icons/book-user';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
@@ -14,9 +13,9 @@ import { Button, IconButton } from '@/ui/button';
 import { Card, Heading } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
-import { Empty } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
+import { NoContacts } from '../contacts/no-contacts';
 import { SnoozeSheet } from '../reach/snooze-sheet';
 import { useStore } from '../shell/app-context';
 import { useRead } from '../shell/use-read';
@@ -38,15 +37,6 @@ function CelebrationRow({ celebration }: { celebration: Celebration }): ReactNod
       detail={joinFacts(describeOccurrence(celebration, today), giftIdea && t('upNext.giftIdea', { note: giftIdea }))}
       onPress={() => router.push(`/contact/${encodeURIComponent(contactId)}`)}
     />
-  );
-}
-
-function NoContacts(): ReactNode {
-  return (
-    <Empty icon={BookUser} title={t('upNext.emptyTitle')} message={t('upNext.emptyMessage')}>
-      <Button label={t('upNext.import')} onPress={() => router.push('/import')} />
-      <Button kind="tinted" label={t('upNext.add')} onPress={() => router.push('/contact/new')} />
-    </Empty>
   );
 }
 

@@ -1,0 +1,147 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { keys, omit, pick } from 'remeda';
+import type { Circle } from '@/core/circles/circle';
+import { defaultCircle } from '@/core/circles/predefined';
+import { readCircles } from '@/core/circles/reads';
+import { blankContact } from '@/core/contacts/contact';
+import { type Person, readPerson } from '@/core/contacts/reads';
+import { contactSchema } from '@/core/contacts/schema';
+import { addContact, type ContactInput, deleteContacts, editContact } from '@/core/contacts/writes';
+import { t } from '@/core/text/translate';
+import { instantAt } from '@/core/time';
+import { Button } from '@/ui/button';
+import { DateField } from '@/ui/date-field';
+import { Field } from '@/ui/field';
+import { Column } from '@/ui/layout';
+import { goBack, Screen } from '@/ui/screen';
+import { useConfirm } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { CircleChoice } from '../circles/circle-choice';
+import { useStore } from '../shell/app-context';
+import { type Form, useForm } from '../shell/use-form';
+import { useFreshRead } from '../shell/use-fresh-read';
+import { useLeaveGuard } from '../shell/use-leave-guard';
+import { offerUndo, useWrite } from '../shell/use-write';
+import { EventList } from './event-fields';
+import { MoreFields } from './more-fields';
+
+/** There is always one empty field more, for the next number or address. */
+function ListFields({ form, name }: { form: Form<ContactInput>; name: 'phones' | 'emails' }): ReactNode {
+  const items = form.values[name];
+  const rows = items.at(-1) === '' ? items : [...items, ''];
+  const kind = name === 'phones' ? 'phone' : 'email';
+  return (
+    <Column gap="sm">
+      {rows.map((item, index) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: the text changes as it is typed
+        <Field
+          key={index}
+          label={index === 0 ? t(`contacts.${kind}`) : t(kind === 'phone' ? 'contacts.addPhone' : 'contacts.addEmail')}
+          hideLabel={index > 0}
+          inputMode={kind === 'phone' ? 'tel' : 'email'}
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={item}
+          error={form.error(`${name}.${index}`)}
+          onChangeText={(text) => form.set({ [name]: rows.map((other, at) => (at === index ? text : other)) })}
+        />
+      ))}
+    </Column>
+  );
+}
+
+function startingValues(person: Person | null, circles: Circle[]): ContactInput {
+  const blank = blankContact(defaultCircle(circles)?.id ?? '');
+  if (!person) return { ...blank, events: [] };
+  return {
+    ...pick(person.contact, keys(blank)),
+    events: person.events.map((event) => omit(event, ['id', 'contactId'])),
+  };
+}
+
+function ContactForm({ person, circles }: { person: Person | null; circles: Circle[] }): ReactNode {
+  const store = useStore();
+  const write = useWrite();
+  const start = startingValues(person, circles);
+  const form = useForm(start, contactSchema(start));
+  const guard = useLeaveGuard(form.changed);
+  const { confirm, dialog } = useConfirm();
+  const [more, setMore] = useState(person !== null);
+  const [lastDay, setLastDay] = useState('');
+  const lastDayError = lastDay > store.moment().today ? t('logs.inFuture') : undefined;
+
+  async function save(input: ContactInput): Promise<boolean> {
+    if (lastDayError) return false;
+    const { now, zone } = store.moment();
+    const lastInTouch = lastDay ? Math.min(now, instantAt({ day: lastDay, hour: 12, minute: 0 }, zone)) : null;
+    const written = await (person
+      ? write(editContact, person.contact.id, input)
+      : write(addContact, input, lastInTouch));
+    if (!written) return false;
+    guard.allow();
+    if (written.value) router.replace(`/contact/${written.value}`);
+    else goBack();
+    return true;
+  }
+
+  async function remove({ id, name }: Person['contact']): Promise<void> {
+    const question = {
+      title: t('contacts.deleteTitle', { name }),
+      message: t('contacts.deleteMessage'),
+      action: t('common.delete'),
+      danger: true,
+    };
+    const written = (await confirm(question)) && (await write(deleteContacts, [id]));
+    if (!written) return;
+    guard.allow();
+    router.dismissTo('/contacts');
+    offerUndo(written, t('contacts.deleted'));
+  }
+
+  const footer = (
+    <>
+      {form.errorPaths.length > 0 || lastDayError ? (
+        <Text variant="detail" color="danger">
+          {t('common.checkFields')}
+        </Text>
+      ) : null}
+      <Button label={t('common.save')} onPress={() => form.submit(save)} />
+    </>
+  );
+  return (
+    <Screen title={t(person ? 'contacts.editTitle' : 'contacts.newTitle')} footer={footer}>
+      <Field
+        label={t('contacts.name')}
+        autoFocus={!person}
+        autoCapitalize="words"
+        value={form.values.name}
+        error={form.error('name')}
+        onChangeText={(name) => form.set({ name })}
+      />
+      <ListFields form={form} name="phones" />
+      <ListFields form={form} name="emails" />
+      <CircleChoice circles={circles} value={form.values.circleId} onChange={(circleId) => form.set({ circleId })} />
+      <EventList form={form} />
+      {more && !person ? (
+        <DateField label={t('contacts.lastInTouch')} value={lastDay} error={lastDayError} onChange={setLastDay} />
+      ) : null}
+      {more ? (
+        <MoreFields form={form} />
+      ) : (
+        <Button kind="plain" label={t('contacts.more')} onPress={() => setMore(true)} />
+      )}
+      {person ? <Button kind="danger" label={t('contacts.delete')} onPress={() => remove(person.contact)} /> : null}
+      {dialog}
+      {guard.dialog}
+    </Screen>
+  );
+}
+
+export function ContactEditScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const circles = useFreshRead(readCircles);
+  const person = useFreshRead(readPerson, id ?? '');
+  if (!circles || person === undefined) return null;
+  return id && !person ? <Redirect href="/" /> : <ContactForm person={person} circles={circles} />;
+}
