@@ -1,6 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { keys, omit, pick } from 'remeda';
+import { omit } from 'remeda';
 import type { Circle } from '@/core/circles/circle';
 import { defaultCircle } from '@/core/circles/predefined';
 import { readCircles } from '@/core/circles/reads';
@@ -34,7 +34,6 @@ function ListFields({ form, name }: { form: Form<ContactInput>; name: 'phones' |
   return (
     <Column gap="sm">
       {rows.map((item, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: the text changes as it is typed
         <Field
           key={index}
           label={index === 0 ? t(`contacts.${kind}`) : t(kind === 'phone' ? 'contacts.addPhone' : 'contacts.addEmail')}
@@ -55,7 +54,7 @@ function startingValues(person: Person | null, circles: Circle[]): ContactInput 
   const blank = blankContact(defaultCircle(circles)?.id ?? '');
   if (!person) return { ...blank, events: [] };
   return {
-    ...pick(person.contact, keys(blank)),
+    ...person.contact,
     events: person.events.map((event) => omit(event, ['id', 'contactId'])),
   };
 }

@@ -50,8 +50,7 @@ export function ContactsScreen({ searching = false }: { searching?: boolean }): 
   const filter = { query, ...views.find(({ value }) => value === view)?.filter };
   const people = useRead(readContacts, filter, limit);
 
-  function press({ id }: ContactListing): void {
-    if (!selected) return router.push(`/contact/${encodeURIComponent(id)}`);
+  function toggle({ id }: ContactListing): void {
     const next = new Set(selected);
     if (!next.delete(id)) next.add(id);
     setSelected(next);
@@ -69,7 +68,7 @@ export function ContactsScreen({ searching = false }: { searching?: boolean }): 
           item.circleName,
           item.mode === 'keepInTouch' ? dueLabel(item, moment) : t(`contacts.modes.${item.mode}`),
         )}
-        onPress={() => press(item)}
+        onPress={() => (selected ? toggle(item) : router.push(`/contact/${encodeURIComponent(item.id)}`))}
         trailing={
           searching && (
             <IconButton

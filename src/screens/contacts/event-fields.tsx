@@ -96,7 +96,6 @@ export function EventList({ form }: { form: Form<ContactInput> }): ReactNode {
   return (
     <Column>
       {events.map((event, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: an event being typed has no other identity
         <EventCard key={index} form={form} event={event} index={index} />
       ))}
       <Button

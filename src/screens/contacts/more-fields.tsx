@@ -37,7 +37,6 @@ function Handles({ form }: Props): ReactNode {
         </Row>
       </Labelled>
       {handles.map(({ app, handle }, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: an import can bring two handles for one app
         <Field
           key={index}
           label={t(`contacts.apps.${app}`)}
