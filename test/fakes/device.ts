@@ -52,7 +52,7 @@ export function createFakeDevice(options: FakeOptions = {}): FakeDevice {
     databases: createFakeDatabases(),
     notifications: createFakeNotifications(system),
     backupStorage: createFakeBackupStorage(system),
-    addressBook: platform === 'web' ? null : createFakeAddressBook(system),
+    addressBook: platform === 'web' ? null : createFakeAddressBook(),
     listener: platform === 'android' ? createFakeListener(system) : null,
     widget: platform === 'web' ? null : createFakeWidget(system),
 

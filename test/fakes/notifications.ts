@@ -1,6 +1,53 @@
-import type { Notifications } from '@/core/reminders/notifications';
+import type { Notification, Notifications, Permission, Response } from '@/core/reminders/notifications';
 import type { FakeSystem } from './system';
 
-export type FakeNotifications = Notifications;
+export type FakeNotifications = Notifications & {
+  state: { permission: Permission; scheduleCalls: number; openedPages: string[] };
+  /** Moves what is due by now to the tray, and returns it. */
+  deliver(): Notification[];
+  /** Like Android, it reports the tap now and again at each later start. */
+  tap(notification: Notification, action: Response['action']): Promise<void>;
+};
 
-export const createFakeNotifications = (_system: FakeSystem): FakeNotifications => ({});
+export function createFakeNotifications(system: FakeSystem): FakeNotifications {
+  const [pending, tray] = [new Map<string, Notification>(), new Map<string, Notification>()];
+  const listeners = new Set<(response: Response) => Promise<void>>();
+  const state: FakeNotifications['state'] = { permission: 'granted', scheduleCalls: 0, openedPages: [] };
+  let last: Response | null = null;
+  const inOrder = (): Notification[] => [...pending.values()].sort((a, b) => a.at - b.at);
+  return {
+    state,
+    permission: async () => state.permission,
+    async requestPermission() {
+      if (state.permission === 'unasked') state.permission = 'granted';
+    },
+    openSettings: async (page) => void state.openedPages.push(page),
+    pending: async () => inOrder(),
+    async schedule(notification) {
+      if (notification.at <= system.now) throw new Error('The system refuses a time in the past');
+      state.scheduleCalls++;
+      pending.set(notification.id, notification);
+    },
+    cancel: async (id) => void pending.delete(id),
+    shown: async () => [...tray.values()],
+    dismiss: async (id) => void tray.delete(id),
+    onShown: () => () => {},
+    onResponse(listener) {
+      listeners.add(listener);
+      if (last) void listener(last);
+      return () => listeners.delete(listener);
+    },
+    deliver() {
+      const due = inOrder().filter(({ at }) => at <= system.now);
+      for (const notification of due) {
+        pending.delete(notification.id);
+        tray.set(notification.id, notification);
+      }
+      return due;
+    },
+    async tap(notification, action) {
+      last = { notification, action };
+      for (const listener of listeners) await listener(last);
+    },
+  };
+}

@@ -7,7 +7,6 @@ import type { Link } from '../links/link';
 import type { LogRow } from '../logs/log';
 import type { Meeting, MeetingPerson } from '../meetings/meeting';
 import type { NextTimeNoteRow } from '../next-time/note';
-import type { ReminderTables } from '../reminders/tables';
 
 /** The user's own data. A change to it can be undone, and is a reason to reconcile and to back up. */
 export type DataTables = {
@@ -38,7 +37,7 @@ export const DATA_TABLES = [
 /** `value` is JSON. */
 type KeyedValue = { key: string; value: string };
 
-export type Tables = DataTables & ReminderTables & { settings: KeyedValue; cells: KeyedValue };
+export type Tables = DataTables & { settings: KeyedValue; cells: KeyedValue };
 
 export type Database = Kysely<Tables>;
 

@@ -1,0 +1,1 @@
+export { ReminderHealthScreen as default } from '@/screens/reminders/reminder-health-screen';

@@ -1,0 +1,82 @@
+/** `examples/people.vcf`: invented people, with numbers from a range that is kept for fiction. */
+export const EXAMPLE_VCARD = `BEGIN:VCARD
+VERSION:4.0
+FN:Ana Ruiz
+TEL:+44 20 7946 0101
+EMAIL:person1@example.com
+BDAY:1990-01-15
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Ben Okafor
+TEL:+44 20 7946 0102
+EMAIL:person2@example.com
+BDAY:--0322
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Chloé Martin
+TEL:+44 20 7946 0103
+EMAIL:person3@example.com
+BDAY:1987-06-02
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Dev Patel
+TEL:+44 20 7946 0104
+EMAIL:person4@example.com
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Elin Berg
+TEL:+44 20 7946 0105
+EMAIL:person5@example.com
+BDAY:1979-11-11
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Farah Haddad
+TEL:+44 20 7946 0106
+EMAIL:person6@example.com
+BDAY:--0908
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Gus Lindqvist
+TEL:+44 20 7946 0107
+EMAIL:person7@example.com
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Hana Sato
+TEL:+44 20 7946 0108
+EMAIL:person8@example.com
+BDAY:1995-04-30
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Iñigo Vidal
+TEL:+44 20 7946 0109
+EMAIL:person9@example.com
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Jo Whitaker
+TEL:+44 20 7946 0110
+EMAIL:person10@example.com
+BDAY:1958-08-10
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Kofi Mensah
+TEL:+44 20 7946 0111
+EMAIL:person11@example.com
+END:VCARD
+BEGIN:VCARD
+VERSION:4.0
+FN:Łucja Nowak
+TEL:+44 20 7946 0112
+EMAIL:person12@example.com
+BDAY:--1224
+END:VCARD
+`;

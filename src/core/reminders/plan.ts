@@ -1,0 +1,169 @@
+import { firstBy, takeFirstBy, unique } from 'remeda';
+
+// The planner counts in day numbers (see `dayNumber`), and knows nothing of zones or words.
+
+export const MAX_PENDING = 50;
+const HORIZON = 365;
+const FORTNIGHT = 14;
+const BACK_OFF = [2, 4, 7, 14];
+const SLOWEST_REPEAT = 30;
+const NAMES = 3;
+
+/** How often someone has been named since they fell due, and when last. */
+export type Naming = { count: number; on: number };
+
+export type Waiter = {
+  id: string;
+  /** The due day, or the end of a later snooze. */
+  start: number;
+  intervalDays: number;
+  hour: number;
+  weekdaysOnly: boolean;
+  named: Naming | null;
+};
+
+/** Something to say about someone on a given day: an event, or notice of one. */
+export type Occasion = { contactId: string; day: number; hour: number; isNotice: boolean };
+
+export type Planned<Event> = {
+  kind: 'own' | 'group' | 'digest' | 'last';
+  day: number;
+  hour: number;
+  /** The due people whose names it shows. */
+  named: string[];
+  /** Due people that it only counts. */
+  others: string[];
+  events: Event[];
+};
+
+export type PlanInputs<Event> = {
+  today: number;
+  /** Today's hours up to and including this one have passed. */
+  currentHour: number;
+  hour: number;
+  dailyLimit: number | null;
+  /** Nobody is due before this day. */
+  resumeOn: number;
+  waiters: Waiter[];
+  /** Without those already announced today. */
+  occasions: Event[];
+  sent: { today: number; groupToday: boolean; lastOn: number };
+};
+
+// Day 0 was a Thursday.
+const daysToMonday = (day: number): number => [0, 0, 2, 1, 0, 0, 0][day % 7] ?? 0;
+const isFriday = (day: number): boolean => day % 7 === 1;
+
+const repeatDay = ({ start, named }: Waiter): number =>
+  named ? named.on + (BACK_OFF[named.count - 1] ?? SLOWEST_REPEAT) : start;
+
+/** The latest for their interval, except that anyone left unnamed for a month goes first. */
+function mostPressing(waiters: Waiter[], day: number): Waiter[] {
+  const urgency = (waiter: Waiter): number => {
+    const unnamed = day - (waiter.named?.on ?? waiter.start);
+    return unnamed >= SLOWEST_REPEAT ? 1e6 + unnamed : (day - waiter.start + 1) / waiter.intervalDays;
+  };
+  return takeFirstBy(waiters, NAMES, [urgency, 'desc']).sort((a, b) => urgency(b) - urgency(a));
+}
+
+function together<Event>(
+  kind: Planned<Event>['kind'],
+  day: number,
+  hour: number,
+  due: Waiter[],
+  events: Event[],
+): Planned<Event> {
+  const named = mostPressing(due, day).map(({ id }) => id);
+  return { kind, day, hour, named, others: due.map(({ id }) => id).filter((id) => !named.includes(id)), events };
+}
+
+/** Events first, then those newly due, each on their own. The last one takes the repeats and all that did not fit. */
+function planDay<Event extends Occasion>(
+  day: number,
+  room: number,
+  fresh: Waiter[],
+  repeats: Waiter[],
+  events: Event[],
+): Planned<Event>[] {
+  if (room <= 0) return [];
+  const closestFirst = [...fresh].sort((a, b) => a.intervalDays - b.intervalDays);
+  const people = unique([...events.map(({ contactId }) => contactId), ...closestFirst.map(({ id }) => id)]);
+  const fits = people.length <= room && (people.length < room || repeats.every(({ id }) => people.includes(id)));
+  const alone = new Set(people.slice(0, fits ? room : room - 1));
+  const due = [...closestFirst, ...repeats];
+  const bundle = (kind: 'own' | 'group', belongs: (id: string) => boolean): Planned<Event>[] => {
+    const [waiters, occasions] = [
+      due.filter(({ id }) => belongs(id)),
+      events.filter(({ contactId }) => belongs(contactId)),
+    ];
+    const latest = firstBy([...waiters, ...occasions], [({ hour }) => hour, 'desc']);
+    return latest ? [together(kind, day, latest.hour, waiters, occasions)] : [];
+  };
+  return [
+    ...[...alone].flatMap((id) => bundle('own', (other) => other === id)),
+    ...bundle('group', (id) => !alone.has(id)),
+  ];
+}
+
+/**
+ * The notifications to hold, on the assumption that the app is never opened again: exact day by day while that leaves
+ * a slot for each remaining fortnight of the year, then one digest a fortnight.
+ */
+export function planReminders<Event extends Occasion>(inputs: PlanInputs<Event>): Planned<Event>[] {
+  const { today, currentHour, hour, dailyLimit, resumeOn, sent } = inputs;
+  const waiters = inputs.waiters.map((waiter) => {
+    const start = Math.max(waiter.start, resumeOn);
+    return { ...waiter, start: start + (waiter.weekdaysOnly ? daysToMonday(start) : 0) };
+  });
+  const byId = new Map(waiters.map((waiter) => [waiter.id, waiter]));
+  const occasions = [...inputs.occasions].sort((a, b) => a.day - b.day || Number(a.isNotice) - Number(b.isNotice));
+  const end = today + HORIZON;
+  const fortnightsFrom = (day: number): number => Math.ceil((end - day + 1) / FORTNIGHT);
+  const plan: Planned<Event>[] = [];
+  let lastOn = sent.lastOn;
+
+  function add(planned: Planned<Event>): void {
+    plan.push(planned);
+    lastOn = planned.day;
+    for (const waiter of planned.named.flatMap((id) => byId.get(id) ?? [])) {
+      waiter.named = { count: (waiter.named?.count ?? 0) + 1, on: planned.day };
+    }
+  }
+
+  let day = today;
+  for (; fortnightsFrom(day) > 1; day++) {
+    const ahead = (item: { hour: number }): boolean => day > today || item.hour > currentHour;
+    const due = waiters.filter(
+      (waiter) => waiter.start <= day && ahead(waiter) && !(waiter.weekdaysOnly && daysToMonday(day)),
+    );
+    const isFresh = (waiter: Waiter): boolean => waiter.start === day && !waiter.named;
+    const silence = day - lastOn;
+    const breaksSilence = (waiter: Waiter): boolean =>
+      silence >= FORTNIGHT - (waiter.weekdaysOnly && isFriday(day) ? 2 : 0);
+    const repeats =
+      day === today && sent.groupToday
+        ? []
+        : due.filter((waiter) => !isFresh(waiter) && (repeatDay(waiter) <= day || breaksSilence(waiter)));
+    const room = (dailyLimit ?? MAX_PENDING - fortnightsFrom(today)) - (day === today ? sent.today : 0);
+    const planned = planDay(
+      day,
+      room,
+      due.filter(isFresh),
+      repeats,
+      occasions.filter((occasion) => occasion.day === day && ahead(occasion)),
+    );
+    if (plan.length + planned.length + fortnightsFrom(day + 1) > MAX_PENDING) break;
+    planned.forEach(add);
+  }
+
+  for (; day <= end; day += FORTNIGHT) {
+    const isLast = day + FORTNIGHT > end;
+    const due = waiters.filter(({ start }) => start <= day);
+    const events = occasions.filter(
+      (occasion) => !occasion.isNotice && occasion.day >= day && occasion.day < day + FORTNIGHT,
+    );
+    const needed = isLast ? waiters.length + occasions.length : due.length + events.length;
+    if (needed > 0) add(together(isLast ? 'last' : 'digest', day, hour, due, events));
+  }
+  return plan;
+}

@@ -1,1 +1,0 @@
-export type ReminderTables = Record<never, never>;
