@@ -2,20 +2,14 @@ import { backupJob } from './backup/job';
 import { dataRevision } from './cell';
 import { createPredefinedCircles } from './circles/predefined';
 import { openDatabase } from './database/open';
-import { detectionJob } from './detection/job';
 import type { Device } from './device';
-import { addressBookJob } from './import/refresh-job';
 import { createJobs, type Jobs } from './jobs';
 import { remindersJob } from './reminders/job';
 import { openStore, type Store } from './store';
-import { applyLanguage } from './text/translate';
-import { widgetJob } from './widget/job';
+import { applyLocale } from './text/translate';
 
 const JOBS = {
   reminders: remindersJob,
-  widget: widgetJob,
-  detection: detectionJob,
-  addressBook: addressBookJob,
   backup: backupJob,
 };
 
@@ -25,8 +19,7 @@ export type App = { store: Store; jobs: Jobs<JobName> };
 
 /** Jobs follow every write from here on. Whoever opened the app triggers `launch` or `task`. */
 export async function openApp(device: Device): Promise<App> {
-  // A database that cannot be opened is reported in the system's language.
-  applyLanguage('system', device.locale().tags);
+  applyLocale(device.locale().tags);
   const store = await openStore(device, await openDatabase(device.databases));
   if (store.cell(dataRevision) === 0) await store.write(createPredefinedCircles);
 

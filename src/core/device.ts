@@ -1,10 +1,8 @@
 import type { BackupStorage } from './backup/storage';
 import type { Databases } from './database/connection';
-import type { Listener } from './detection/listener';
 import type { AddressBook } from './import/address-book';
 import type { Notifications } from './reminders/notifications';
 import type { Instant } from './time';
-import type { Widget } from './widget/widget';
 
 export type Unsubscribe = () => void;
 
@@ -49,6 +47,4 @@ export type Device = {
   notifications: Notifications;
   backupStorage: BackupStorage;
   addressBook: AddressBook | null;
-  listener: Listener | null;
-  widget: Widget | null;
 };

@@ -8,7 +8,7 @@ import { createUndoLog } from './database/undo-log';
 import type { Device, Unsubscribe } from './device';
 import { Refusal } from './refusal';
 import { DEFAULT_SETTINGS, type Settings } from './settings/settings';
-import { applyLanguage, t } from './text/translate';
+import { t } from './text/translate';
 import { dayOf } from './time';
 
 /** `undo` is refused once a later write has changed the user's data. */
@@ -51,7 +51,6 @@ export async function openStore(device: Device, connection: Connection): Promise
   let settings: Settings = { ...DEFAULT_SETTINGS, ...(await loadValues(db, 'settings')) };
   let cells = await loadValues(db, 'cells');
   let lastWrite: Promise<unknown> = Promise.resolve();
-  applyLanguage(settings.language, device.locale().tags);
 
   function moment(): Moment {
     const now = device.now();
@@ -100,7 +99,6 @@ export async function openStore(device: Device, connection: Connection): Promise
     cells = { ...cells, ...newCells };
     if (Object.keys(newSettings).length > 0) {
       settings = { ...settings, ...newSettings };
-      applyLanguage(settings.language, device.locale().tags);
     }
     for (const listener of listeners) listener(dataRevision.key in newCells ? 'data' : 'local');
     return value;

@@ -6,10 +6,8 @@ import { backupStorage } from './backup-storage';
 import { databases } from './databases';
 import { files } from './files';
 import { lifecycle } from './lifecycle';
-import { listener } from './listener';
 import { notifications } from './notifications';
 import { openLink } from './open-link';
-import { widget } from './widget';
 
 function readRegionalSettings(): { zone: string; locale: ReturnType<Device['locale']> } {
   const locales = getLocales();
@@ -41,6 +39,4 @@ export const device: Device = {
   notifications,
   backupStorage,
   addressBook,
-  listener,
-  widget,
 };

@@ -2,10 +2,8 @@ import type { Device, Locale, OutgoingFile, PickedFile } from '@/core/device';
 import { createFakeAddressBook, type FakeAddressBook } from './address-book';
 import { createFakeBackupStorage, type FakeBackupStorage } from './backup-storage';
 import { createFakeDatabases, type FakeDatabases } from './databases';
-import { createFakeListener, type FakeListener } from './listener';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { type FakeSystem, seededRandom } from './system';
-import { createFakeWidget, type FakeWidget } from './widget';
 
 export type FakeOptions = {
   platform?: Device['platform'];
@@ -22,8 +20,6 @@ export type FakeDevice = Device & {
   notifications: FakeNotifications;
   backupStorage: FakeBackupStorage;
   addressBook: FakeAddressBook | null;
-  listener: FakeListener | null;
-  widget: FakeWidget | null;
   openedLinks: string[];
   /** Link schemes that no installed app takes. */
   missingApps: string[];
@@ -53,8 +49,6 @@ export function createFakeDevice(options: FakeOptions = {}): FakeDevice {
     notifications: createFakeNotifications(system),
     backupStorage: createFakeBackupStorage(system),
     addressBook: platform === 'web' ? null : createFakeAddressBook(),
-    listener: platform === 'android' ? createFakeListener(system) : null,
-    widget: platform === 'web' ? null : createFakeWidget(system),
 
     openedLinks: [],
     missingApps: [],

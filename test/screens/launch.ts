@@ -23,7 +23,7 @@ export async function launch(url = '/') {
   await act(async () => {});
 }
 
-export async function tap(name: string | RegExp, role = 'button') {
+export async function tap(name: string | RegExp, role: string | RegExp = 'button') {
   const target = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(target));
 }

@@ -35,20 +35,14 @@ export type ContactFields = {
   role: string;
   howWeMet: string;
   tags: string[];
-  /** Other names that they go by in notifications. */
-  aliases: string[];
   notes: string;
 };
-
-/** What the address book held when last read. Only what it has gained since is news, so the user's edits win. */
-export type AddressBookSeen = { phones: string[]; emails: string[]; events: string[] };
 
 export type Contact = ContactFields & {
   id: string;
   deviceContactId: string | null;
   /** The person's identity in the file that they came from. */
   uid: string | null;
-  addressBookSeen: AddressBookSeen | null;
   /** Beside each of `phones`: `+442079460123`, or null where it is no valid number. */
   internationalPhones: (string | null)[];
   lastContactAt: Instant | null;
@@ -58,8 +52,6 @@ export type Contact = ContactFields & {
   snoozedUntil: Day | null;
   /** Snoozes and skips since the last log or change of interval. */
   postponeCount: number;
-  /** Imported in a batch, and still waiting for the user to choose their circle. */
-  unsorted: boolean;
   createdAt: Instant;
   updatedAt: Instant;
 };
@@ -81,7 +73,6 @@ export const blankContact = (circleId: string): ContactFields => ({
   role: '',
   howWeMet: '',
   tags: [],
-  aliases: [],
   notes: '',
 });
 
@@ -89,9 +80,9 @@ export const digitsOf = (phone: string): string => phone.replace(/\D/g, '');
 
 /** Every write of a contact's text goes through this, to keep the searchable copy true. */
 export function contactRow(contact: Contact): ContactRow {
-  const { name, aliases, company, role, tags, emails, phones, internationalPhones, howWeMet, notes } = contact;
+  const { name, company, role, tags, emails, phones, internationalPhones, howWeMet, notes } = contact;
   const numbers = [...phones, ...internationalPhones].map((phone) => digitsOf(phone ?? ''));
-  const lines = [name, ...aliases, company, role, ...tags, ...emails, ...numbers, howWeMet, notes];
+  const lines = [name, company, role, ...tags, ...emails, ...numbers, howWeMet, notes];
   return { ...contact, searchName: fold(name), searchText: fold(lines.filter(Boolean).join('\n')) };
 }
 

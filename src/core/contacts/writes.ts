@@ -19,14 +19,12 @@ export const newContact = (writer: Writer, fields: ContactFields): Contact => ({
   id: writer.newId(),
   deviceContactId: null,
   uid: null,
-  addressBookSeen: null,
   internationalPhones: fields.phones.map((phone) => internationalPhone(phone, writer.region)),
   lastContactAt: null,
   nextDueAt: writer.today,
   duePinned: false,
   snoozedUntil: null,
   postponeCount: 0,
-  unsorted: false,
   createdAt: writer.now,
   updatedAt: writer.now,
 });
@@ -92,7 +90,6 @@ export async function editContact(writer: Writer, id: string, changes: Partial<C
   if (!stored) throw new Refusal(t('contacts.gone'));
   const { events, mode = stored.mode, ...fields } = changes;
   const contact = changedContact(writer, stored, fields);
-  if (contact.circleId !== stored.circleId) contact.unsorted = false;
 
   const datesChanged = events ? await replaceEvents(writer, id, events) : false;
   await followingIntervals(writer, [id], () => updateRows(writer.db, 'contacts', [contactRow(contact)]));
@@ -102,11 +99,7 @@ export async function editContact(writer: Writer, id: string, changes: Partial<C
 
 export async function moveToCircle(writer: Writer, ids: string[], circleId: string): Promise<void> {
   await followingIntervals(writer, ids, () =>
-    writer.db
-      .updateTable('contacts')
-      .set({ circleId, unsorted: false, updatedAt: writer.now })
-      .where('id', 'in', among(ids))
-      .execute(),
+    writer.db.updateTable('contacts').set({ circleId, updatedAt: writer.now }).where('id', 'in', among(ids)).execute(),
   );
 }
 
@@ -116,11 +109,7 @@ export async function setMode(writer: Writer, ids: string[], mode: Mode): Promis
   // Time spent outside keeping in touch is not lateness, so those whose day has passed start afresh.
   const returning =
     mode === 'keepInTouch' ? await chosen.where('mode', '<>', mode).where('nextDueAt', '<', today).execute() : [];
-  await db
-    .updateTable('contacts')
-    .set({ mode, unsorted: false, updatedAt: now })
-    .where('id', 'in', among(ids))
-    .execute();
+  await db.updateTable('contacts').set({ mode, updatedAt: now }).where('id', 'in', among(ids)).execute();
   const timings = await readTimings(
     writer,
     returning.map(({ id }) => id),
@@ -128,8 +117,7 @@ export async function setMode(writer: Writer, ids: string[], mode: Mode): Promis
   await updateRows(db, 'contacts', spreadOverIntervals(writer, timings));
 }
 
-/** Their logs, events, notes and links go with them, and so does a meeting that is left with nobody. */
+/** Their logs and events go with them. */
 export async function deleteContacts({ db }: Writer, ids: string[]): Promise<void> {
   await db.deleteFrom('contacts').where('id', 'in', among(ids)).execute();
-  await db.deleteFrom('meetings').where('id', 'not in', db.selectFrom('meetingPeople').select('meetingId')).execute();
 }

@@ -9,7 +9,6 @@ export type Celebration = Occurrence & {
   contactId: string;
   name: string;
   color: string;
-  giftIdea: string | null;
 };
 
 /** The close events of everyone who is not archived, nearest first. */
@@ -24,14 +23,12 @@ export async function readCelebrations({ db, today }: Reader, { circleId, ids }:
           ]
         : [[month, day]],
   );
-  const giftIdea = sql<string | null>`(select text from nextTimeNotes
-    where contactId = contacts.id and isGiftIdea and doneAt is null and events.type <> 'custom' limit 1)`;
   const rows = await db
     .selectFrom('events')
     .innerJoin('contacts', 'contacts.id', 'events.contactId')
     .innerJoin('circles', 'circles.id', 'contacts.circleId')
     .selectAll('events')
-    .select(['contacts.name', 'circleId', 'color', giftIdea.as('giftIdea')])
+    .select(['contacts.name', 'circleId', 'color'])
     .where(sql<boolean>`(month, day) in (select value ->> 0, value ->> 1 from json_each(${JSON.stringify(dates)}))`)
     .where('mode', '<>', 'archived')
     .execute();

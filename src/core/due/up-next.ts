@@ -1,5 +1,5 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { byContact, type Contact } from '../contacts/contact';
+import type { Contact } from '../contacts/contact';
 import { REACHABLE_COLUMNS, type Reachable } from '../contacts/reach';
 import type { Reader } from '../context';
 import { among } from '../database/bulk';
@@ -15,8 +15,6 @@ export type DuePerson = Reachable &
     color: string;
     topic: string;
     event: Occurrence | null;
-    nextTime: string[];
-    giftIdeas: string[];
   };
 
 export type Scope = { circleId: string | null; ids: string[] | null };
@@ -48,24 +46,12 @@ export async function readDuePeople(reader: Reader, ids: string[]): Promise<DueP
     .where('contacts.id', 'in', among(ids))
     .execute();
   const events = await readEventsByContact(reader, ids);
-  const notes = byContact(
-    await db
-      .selectFrom('nextTimeNotes')
-      .select(['contactId', 'text', 'isGiftIdea'])
-      .where('contactId', 'in', among(ids))
-      .where('doneAt', 'is', null)
-      .orderBy('createdAt', 'desc')
-      .execute(),
-  );
   const byId = new Map(rows.map((row) => [row.id, row]));
   return ids.flatMap((id) => {
     const row = byId.get(id);
     if (!row) return [];
     const event = closeEvent(events.get(id) ?? [], today);
-    const texts = (gift: boolean): string[] =>
-      (notes.get(id) ?? []).filter((note) => note.isGiftIdea === gift).map((note) => note.text);
-    const giftIdeas = event && event.event.type !== 'custom' ? texts(true) : [];
-    return { ...row, topic: oneLine(row.topic ?? ''), event, nextTime: texts(false), giftIdeas };
+    return { ...row, topic: oneLine(row.topic ?? ''), event };
   });
 }
 

@@ -1,4 +1,4 @@
-import { fold, oneLine } from '../text/characters';
+import { fold } from '../text/characters';
 import type { Instant } from '../time';
 
 export const LOG_LIMITS = { agenda: 200, notes: 5000 };
@@ -29,7 +29,3 @@ export const logRow = (log: Log): LogRow => ({
   ...log,
   searchText: fold(log.agenda ? `${log.agenda}\n${log.notes}` : log.notes),
 });
-
-/** What was said, as one line. */
-export const topicOf = ({ agenda, notes }: Pick<Log, 'agenda' | 'notes'>): string =>
-  oneLine([agenda, notes].filter(Boolean).join(': '));

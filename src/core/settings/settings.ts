@@ -1,6 +1,4 @@
 import type { Day } from '../day';
-import { DEFAULT_SOURCE_APPS } from '../detection/source-apps';
-import type { Language } from '../text/translate';
 
 /** Null is no limit. */
 export const DAILY_LIMITS = [1, 3, 5, null] as const;
@@ -15,10 +13,7 @@ export type Settings = {
   pausedUntil: Day | null;
   showTopicInNotifications: boolean;
   hideNames: boolean;
-  detectionEnabled: boolean;
-  detectionApps: string[];
   backupKeep: number;
-  language: Language | 'system';
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -28,8 +23,5 @@ export const DEFAULT_SETTINGS: Settings = {
   pausedUntil: null,
   showTopicInNotifications: false,
   hideNames: false,
-  detectionEnabled: false,
-  detectionApps: DEFAULT_SOURCE_APPS,
   backupKeep: 7,
-  language: 'system',
 };

@@ -9,9 +9,6 @@ declare module 'i18next' {
 
 export type TextKey = ParseKeys;
 
-export const LANGUAGES = ['en', 'es', 'de', 'fr'] as const;
-export type Language = (typeof LANGUAGES)[number];
-
 const i18n = createInstance();
 void i18n.init({
   lng: 'en',
@@ -29,11 +26,7 @@ let locale = 'en';
 /** The language in use, with the region that shapes its dates: `en-GB`. */
 export const currentLocale = (): string => locale;
 
-const languageOf = (tag: string): Language | undefined => LANGUAGES.find((language) => tag.split('-')[0] === language);
-
-/** `systemTags` are the system's languages, most wanted first. */
-export function applyLanguage(choice: Language | 'system', systemTags: string[]): void {
-  const language = choice === 'system' ? (systemTags.map(languageOf).find(Boolean) ?? 'en') : choice;
-  locale = systemTags.find((tag) => languageOf(tag) === language) ?? language;
-  void i18n.changeLanguage(language);
+/** The texts are English. Dates follow the first English among the system's languages, most wanted first. */
+export function applyLocale(systemTags: string[]): void {
+  locale = systemTags.find((tag) => tag.split('-')[0] === 'en') ?? 'en-GB';
 }

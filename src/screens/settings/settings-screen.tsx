@@ -6,7 +6,7 @@ import { addDays } from '@/core/day';
 import { DAILY_LIMITS, MAX_FUZZY_PERCENT, type Settings } from '@/core/settings/settings';
 import { changeSettings } from '@/core/settings/writes';
 import { formatClock } from '@/core/text/format';
-import { LANGUAGES, type Language, t } from '@/core/text/translate';
+import { t } from '@/core/text/translate';
 import { DateField } from '@/ui/date-field';
 import { Group } from '@/ui/layout';
 import { ListRow, Toggle } from '@/ui/list-row';
@@ -16,9 +16,6 @@ import { space } from '@/ui/theme';
 import { BackupRow } from '../backup/backup-row';
 import { useSettings, useStore } from '../shell/app-context';
 import { useWrite } from '../shell/use-write';
-
-// Each in its own language, so that it can be found from any other.
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español', de: 'Deutsch', fr: 'Français' };
 
 const FUZZY_STEP = 5;
 const USUAL_PAUSE_DAYS = 14;
@@ -92,18 +89,6 @@ export function SettingsScreen(): ReactNode {
       <Group title={t('settings.data')} footer={t('settings.offline')}>
         <BackupRow />
         <ListRow role="link" title={t('settings.import')} onPress={() => router.push('/import')} />
-        <ListRow role="link" title={t('settings.export')} onPress={() => router.push('/settings/export')} />
-        <ListRow role="link" title={t('settings.detection')} onPress={() => router.push('/settings/detection')} />
-      </Group>
-      <Group>
-        <Select
-          label={t('settings.language')}
-          {...bind('language')}
-          options={[
-            { value: 'system', label: t('settings.systemLanguage') },
-            ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
-          ]}
-        />
       </Group>
     </Screen>
   );

@@ -1,11 +1,10 @@
 import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { currentLocale, t } from '@/core/text/translate';
+import { t } from '@/core/text/translate';
 import { Button } from '@/ui/button';
 import { Empty } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { useSettings } from './app-context';
 
 class Boundary extends Component<{ onRetry(): void; children: ReactNode }, { failed: boolean }> {
   override state = { failed: false };
@@ -32,15 +31,10 @@ class Boundary extends Component<{ onRetry(): void; children: ReactNode }, { fai
 
 function ScreenBoundary({ children }: { children: ReactNode }): ReactNode {
   const { reset } = useQueryErrorResetBoundary();
-  useSettings();
-  return (
-    <Boundary key={currentLocale()} onRetry={reset}>
-      {children}
-    </Boundary>
-  );
+  return <Boundary onRetry={reset}>{children}</Boundary>;
 }
 
-/** An error stays within its screen, and a new language draws each screen afresh. */
+/** An error stays within its screen. */
 export const screenLayout = ({ children }: { children: ReactNode }): React.JSX.Element => (
   <ScreenBoundary>{children}</ScreenBoundary>
 );

@@ -11,15 +11,10 @@ import { Badge } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { useStore } from '../shell/app-context';
 
-/** Who it is, when they are due, and what there is to talk about, on up to `lines` lines of each kind. */
+/** Who it is, when they are due, and what there is to talk about, on up to `lines` lines. With one, the topic is left out. */
 export function PersonSummary({ person, lines }: { person: DuePerson; lines: number }): ReactNode {
   const moment = useStore().moment();
-  const { name, color, circleName, event, topic, nextTime, giftIdeas } = person;
-  const talk = (text: string, ink: 'ink' | 'muted'): ReactNode => (
-    <Text variant="detail" color={ink} numberOfLines={lines}>
-      {text}
-    </Text>
-  );
+  const { name, color, circleName, event, topic } = person;
   return (
     <Row gap="md" style={{ alignItems: 'flex-start' }}>
       <Avatar name={name} color={color} />
@@ -31,9 +26,11 @@ export function PersonSummary({ person, lines }: { person: DuePerson; lines: num
           {joinFacts(circleName, dueLabel(person, moment))}
         </Text>
         {event ? <Badge icon={Cake} label={describeOccurrence(event, moment.today)} /> : null}
-        {giftIdeas.length > 0 ? talk(t('upNext.giftIdea', { note: joinFacts(...giftIdeas) }), 'ink') : null}
-        {nextTime.length > 0 ? talk(t('upNext.nextTime', { note: joinFacts(...nextTime) }), 'ink') : null}
-        {topic && lines > 1 ? talk(t('upNext.lastTime', { topic }), 'muted') : null}
+        {topic && lines > 1 ? (
+          <Text variant="detail" color="muted" numberOfLines={lines}>
+            {t('upNext.lastTime', { topic })}
+          </Text>
+        ) : null}
       </Column>
     </Row>
   );

@@ -15,13 +15,10 @@ import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { BackupCards } from '../backup/backup-cards';
-import { MeetingsSection } from '../meetings/meetings-section';
 import { ReminderCards } from '../reminders/reminder-cards';
 import { useSettings, useStore } from '../shell/app-context';
 import { useRead } from '../shell/use-read';
 import { useWrite } from '../shell/use-write';
-import { SuggestionsCard } from '../suggestions/suggestions-card';
-import { SortCard } from '../tidy/sort-card';
 import { FreshStartButton } from './fresh-start-button';
 
 function PausedCard(): ReactNode {
@@ -58,9 +55,6 @@ export function UpNextHeader({ upNext, scope, filtering, onCircle }: Props): Rea
       {filtering ? <CircleFilter value={scope.circleId} onChange={onCircle} /> : null}
       <ReminderCards />
       <PausedCard />
-      <SuggestionsCard />
-      <SortCard />
-      <MeetingsSection />
       {scope.ids ? (
         <Row>
           <Text color="muted" style={{ flex: 1 }}>

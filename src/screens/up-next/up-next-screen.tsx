@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { type Celebration, readCelebrations } from '@/core/due/celebrations';
 import { type DuePerson, readUpNext } from '@/core/due/up-next';
 import { describeOccurrence } from '@/core/events/label';
-import { formatDayAs, joinFacts } from '@/core/text/format';
+import { formatDayAs } from '@/core/text/format';
 import { t } from '@/core/text/translate';
 import { Avatar } from '@/ui/avatar';
 import { Button, IconButton } from '@/ui/button';
@@ -28,13 +28,13 @@ const FIRST_LIMITS: Record<Section, number> = { overdue: 3, today: 10, celebrati
 
 function CelebrationRow({ celebration }: { celebration: Celebration }): ReactNode {
   const { today } = useStore().moment();
-  const { name, color, contactId, giftIdea } = celebration;
+  const { name, color, contactId } = celebration;
   return (
     <ListRow
       bare
       leading={<Avatar name={name} color={color} />}
       title={name}
-      detail={joinFacts(describeOccurrence(celebration, today), giftIdea && t('upNext.giftIdea', { note: giftIdea }))}
+      detail={describeOccurrence(celebration, today)}
       onPress={() => router.push(`/contact/${encodeURIComponent(contactId)}`)}
     />
   );

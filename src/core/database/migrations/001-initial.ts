@@ -27,7 +27,6 @@ create table contacts (
   intervalOverrideValue integer check (intervalOverrideValue between 1 and 999),
   intervalOverrideUnit text,
   fuzzy integer not null,
-  unsorted integer not null,
   preferredChannel text not null,
   phones text not null,
   internationalPhones text not null,
@@ -36,7 +35,6 @@ create table contacts (
   company text not null,
   role text not null,
   tags text not null,
-  aliases text not null,
   deviceContactId text,
   uid text,
   createdAt integer not null,
@@ -44,8 +42,7 @@ create table contacts (
   searchName text not null,
   searchText text not null,
   howWeMet text not null,
-  notes text not null,
-  addressBookSeen text
+  notes text not null
 );
 create index contacts_by_due on contacts (mode, nextDueAt, snoozedUntil, circleId);
 create index contacts_by_name on contacts (searchName, circleId, mode);
@@ -79,57 +76,7 @@ create table logs (
   notes text not null
 );
 create index logs_by_contact on logs (contactId, occurredAt);
-create index logs_by_time on logs (occurredAt, channel, contactId);
 create index logs_by_group on logs (groupId) where groupId is not null;
-
-create table nextTimeNotes (
-  id text primary key not null,
-  contactId text not null references contacts on delete cascade,
-  text text not null,
-  followUpOn text,
-  isGiftIdea integer not null,
-  doneAt integer,
-  createdAt integer not null,
-  searchText text not null
-);
-create index nextTimeNotes_by_contact on nextTimeNotes (contactId);
-create index nextTimeNotes_to_follow_up on nextTimeNotes (followUpOn) where followUpOn is not null and doneAt is null;
-
-create table meetings (
-  id text primary key not null,
-  startsAt integer not null,
-  agenda text not null,
-  remindMinutesBefore integer not null,
-  createdAt integer not null
-);
-
-create table meetingPeople (
-  meetingId text not null references meetings on delete cascade,
-  contactId text not null references contacts on delete cascade,
-  primary key (meetingId, contactId)
-);
-create index meetingPeople_by_contact on meetingPeople (contactId);
-
-create table links (
-  id text primary key not null,
-  contactId text not null references contacts on delete cascade,
-  otherContactId text not null references contacts on delete cascade,
-  kind text not null,
-  check (contactId <> otherContactId)
-);
-create index links_by_contact on links (contactId);
-create index links_by_other on links (otherContactId);
-
-create table suggestions (
-  id text primary key not null,
-  contactId text not null references contacts on delete cascade,
-  candidateIds text not null,
-  sourceApp text not null,
-  detectedAt integer not null,
-  snippetTitle text not null,
-  state text not null
-);
-create index suggestions_by_contact on suggestions (contactId, detectedAt);
 
 create table settings (key text primary key not null, value text not null);
 create table cells (key text primary key not null, value text not null);

@@ -2,42 +2,28 @@ import { backup } from './backup';
 import { circles } from './circles';
 import { common } from './common';
 import { contacts } from './contacts';
-import { detection } from './detection';
 import { due } from './due';
 import { events } from './events';
-import { exporting } from './exporting';
 import { files } from './files';
 import { importing } from './importing';
 import { logs } from './logs';
-import { memory } from './memory';
 import { onboarding } from './onboarding';
 import { reminders } from './reminders';
-import { search } from './search';
 import { settings } from './settings';
-import { statistics } from './statistics';
-import { tidy } from './tidy';
 import { upNext } from './up-next';
-import { widget } from './widget';
 
 export const en = {
   backup,
   circles,
   common,
   contacts,
-  detection,
   due,
   events,
-  exporting,
   files,
   importing,
   logs,
-  memory,
   onboarding,
   reminders,
-  search,
   settings,
-  statistics,
-  tidy,
   upNext,
-  widget,
 };

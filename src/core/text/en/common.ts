@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Contact Reminder',
-  tabs: { upNext: 'Up next', contacts: 'Contacts', statistics: 'Statistics', settings: 'Settings' },
+  tabs: { upNext: 'Up next', contacts: 'Contacts', settings: 'Settings' },
   checkFields: 'Not saved yet. A field above needs another look.',
   back: 'Back',
   close: 'Close',

@@ -17,12 +17,8 @@ export const settings = {
   lockScreen: 'On the lock screen',
   showTopic: 'Show the last topic',
   hideNames: 'Hide names',
-  hideNamesHelp: 'In notifications and widgets',
+  hideNamesHelp: 'Notifications won’t say who they are about.',
   data: 'Your data',
   import: 'Import',
-  export: 'Export',
-  detection: 'Automatic detection',
-  language: 'Language',
-  systemLanguage: 'Same as the system',
   offline: 'Everything stays on this device. The app has no account and makes no network calls.',
 } as const;

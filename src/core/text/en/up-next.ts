@@ -9,8 +9,6 @@ export const upNext = {
   showEveryone: 'Show everyone',
   moreOverdue: 'Show more ({{count}})',
   lastTime: 'Last time: {{topic}}',
-  nextTime: 'Next time: {{note}}',
-  giftIdea: 'Gift idea: {{note}}',
   emptyTitle: 'No contacts yet',
   emptyMessage: 'Add the people you’d like to hear from more, and you’ll get a gentle reminder when it’s time.',
   add: 'Add',

@@ -1,1 +1,0 @@
-export type Listener = Record<string, never>;

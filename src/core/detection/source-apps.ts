@@ -1,1 +1,0 @@
-export const DEFAULT_SOURCE_APPS: string[] = [];

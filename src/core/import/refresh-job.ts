@@ -1,3 +1,0 @@
-import type { Job } from '../jobs';
-
-export const addressBookJob: Job = { on: [], run: async () => {} };

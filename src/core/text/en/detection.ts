@@ -1,1 +1,0 @@
-export const detection = {} as const;

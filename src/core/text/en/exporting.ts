@@ -1,1 +1,0 @@
-export const exporting = {} as const;

@@ -1,1 +1,0 @@
-export const memory = {} as const;

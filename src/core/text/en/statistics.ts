@@ -1,1 +1,0 @@
-export const statistics = {} as const;

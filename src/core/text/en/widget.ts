@@ -1,1 +1,0 @@
-export const widget = {} as const;

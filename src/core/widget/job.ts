@@ -1,3 +1,0 @@
-import type { Job } from '../jobs';
-
-export const widgetJob: Job = { on: [], run: async () => {} };

@@ -1,1 +1,0 @@
-export type Widget = Record<string, never>;

@@ -1,3 +1,0 @@
-import type { Listener } from '@/core/detection/listener';
-
-export const listener: Listener | null = null;

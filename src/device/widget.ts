@@ -1,3 +1,0 @@
-import type { Widget } from '@/core/widget/widget';
-
-export const widget: Widget | null = null;

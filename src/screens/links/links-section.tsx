@@ -1,1 +1,0 @@
-export const LinksSection = (_props: { contactId: string }): null => null;

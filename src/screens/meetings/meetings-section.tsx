@@ -1,1 +1,0 @@
-export const MeetingsSection = (_props: { contactId?: string }): null => null;

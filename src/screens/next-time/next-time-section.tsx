@@ -1,1 +1,0 @@
-export const NextTimeSection = (_props: { contactId: string }): null => null;

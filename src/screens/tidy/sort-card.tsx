@@ -1,1 +1,0 @@
-export const SortCard = (): null => null;
