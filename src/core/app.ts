@@ -1,4 +1,3 @@
-import { backupJob } from './backup/job';
 import { dataRevision } from './cell';
 import { createPredefinedCircles } from './circles/predefined';
 import { openDatabase } from './database/open';
@@ -10,7 +9,6 @@ import { applyLocale } from './text/translate';
 
 const JOBS = {
   reminders: remindersJob,
-  backup: backupJob,
 };
 
 export type JobName = keyof typeof JOBS;

@@ -1,4 +1,3 @@
-import type { BackupStorage } from './backup/storage';
 import type { Databases } from './database/connection';
 import type { AddressBook } from './import/address-book';
 import type { Notifications } from './reminders/notifications';
@@ -45,6 +44,5 @@ export type Device = {
   lifecycle: Lifecycle;
   files: Files;
   notifications: Notifications;
-  backupStorage: BackupStorage;
   addressBook: AddressBook | null;
 };

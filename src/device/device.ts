@@ -2,7 +2,6 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { Device } from '@/core/device';
 import { addressBook } from './address-book';
-import { backupStorage } from './backup-storage';
 import { databases } from './databases';
 import { files } from './files';
 import { lifecycle } from './lifecycle';
@@ -37,6 +36,5 @@ export const device: Device = {
   lifecycle,
   files,
   notifications,
-  backupStorage,
   addressBook,
 };

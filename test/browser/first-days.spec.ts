@@ -39,3 +39,16 @@ test('from first launch through an import, a reminder and a log to a reload', as
   await expect(page.getByText('Moving to Porto in May')).toBeVisible();
   expect(faults).toEqual([]);
 });
+
+test('a second tab waits until the first is closed', async ({ page, context }) => {
+  await page.goto('/');
+  await expect(page.getByText('Stay close')).toBeVisible();
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('open in another tab')).toBeVisible();
+  await page.close();
+  await second.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(second.getByText('Stay close')).toBeVisible();
+});

@@ -1,6 +1,5 @@
 import type { Device, Locale, OutgoingFile, PickedFile } from '@/core/device';
 import { createFakeAddressBook, type FakeAddressBook } from './address-book';
-import { createFakeBackupStorage, type FakeBackupStorage } from './backup-storage';
 import { createFakeDatabases, type FakeDatabases } from './databases';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { type FakeSystem, seededRandom } from './system';
@@ -18,7 +17,6 @@ export type FakeDevice = Device & {
   system: FakeSystem;
   databases: FakeDatabases;
   notifications: FakeNotifications;
-  backupStorage: FakeBackupStorage;
   addressBook: FakeAddressBook | null;
   openedLinks: string[];
   /** Link schemes that no installed app takes. */
@@ -47,7 +45,6 @@ export function createFakeDevice(options: FakeOptions = {}): FakeDevice {
     locale: () => locale,
     databases: createFakeDatabases(),
     notifications: createFakeNotifications(system),
-    backupStorage: createFakeBackupStorage(system),
     addressBook: platform === 'web' ? null : createFakeAddressBook(),
 
     openedLinks: [],

@@ -1,3 +1,5 @@
+import { Refusal } from '../refusal';
+import { t } from '../text/translate';
 import type { Connection, Databases } from './connection';
 import { initial } from './migrations/001-initial';
 
@@ -8,6 +10,7 @@ export async function openDatabase(databases: Databases, migrations = MIGRATIONS
   const connection = await databases.open();
   const [row] = await connection.query('pragma user_version', []);
   const version = Number(row?.user_version);
+  if (version > migrations.length) throw new Refusal(t('common.newerData'));
   if (version < migrations.length) {
     await connection.exec(
       `begin; ${migrations.slice(version).join(';')}; pragma user_version = ${migrations.length}; commit`,

@@ -1,4 +1,4 @@
-import iconv from 'iconv-lite';
+import { decode } from './decode';
 
 /** `group` ties Apple's labels to their values. `parameters` are in capitals, and `value` is still escaped. */
 export type Property = { group: string; name: string; parameters: string; value: string };
@@ -6,12 +6,12 @@ export type Property = { group: string; name: string; parameters: string; value:
 const HEAD = /^(?:([\w-]+)\.)?([\w-]+)((?:;(?:"[^"]*"|[^":])*)?):/;
 
 function decodeQuotedPrintable(value: string, parameters: string): string {
-  const charset = /CHARSET=([\w-]+)/.exec(parameters)?.[1] ?? 'utf-8';
+  const charset = /CHARSET=([\w-]+)/.exec(parameters)?.[1];
   return value.replace(/(?:=[\da-f]{2}|[ -<>-~])+/gi, (run) => {
     const bytes = (run.match(/=..|./g) ?? []).map((unit) =>
       unit.length === 3 ? Number.parseInt(unit.slice(1), 16) : unit.charCodeAt(0),
     );
-    return iconv.decode(Uint8Array.from(bytes), iconv.encodingExists(charset) ? charset : 'utf-8');
+    return decode(Uint8Array.from(bytes), charset);
   });
 }
 

@@ -13,7 +13,6 @@ export type Settings = {
   pausedUntil: Day | null;
   showTopicInNotifications: boolean;
   hideNames: boolean;
-  backupKeep: number;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -23,5 +22,4 @@ export const DEFAULT_SETTINGS: Settings = {
   pausedUntil: null,
   showTopicInNotifications: false,
   hideNames: false,
-  backupKeep: 7,
 };

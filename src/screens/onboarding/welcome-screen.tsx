@@ -51,7 +51,6 @@ export function WelcomeScreen(): ReactNode {
         </Group>
         <Column gap="sm">
           <Button label={t('onboarding.next')} onPress={() => setStep('reminders')} />
-          <Button kind="plain" label={t('onboarding.restore')} onPress={() => finish('/settings/backup')} />
         </Column>
       </Screen>
     );

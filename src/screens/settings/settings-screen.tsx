@@ -13,7 +13,6 @@ import { ListRow, Toggle } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { space } from '@/ui/theme';
-import { BackupRow } from '../backup/backup-row';
 import { useSettings, useStore } from '../shell/app-context';
 import { useWrite } from '../shell/use-write';
 
@@ -87,7 +86,6 @@ export function SettingsScreen(): ReactNode {
         <Toggle label={t('settings.hideNames')} detail={t('settings.hideNamesHelp')} {...bind('hideNames')} />
       </Group>
       <Group title={t('settings.data')} footer={t('settings.offline')}>
-        <BackupRow />
         <ListRow role="link" title={t('settings.import')} onPress={() => router.push('/import')} />
       </Group>
     </Screen>

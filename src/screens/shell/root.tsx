@@ -9,10 +9,10 @@ import { addDays } from '@/core/day';
 import { startOfDay } from '@/core/time';
 import { useColors, useIsDark } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
-import { OpenFailure } from '../backup/open-failure';
 import { AttemptQuestion } from '../reach/attempt-question';
 import { ReminderHost } from '../reminders/reminder-host';
 import { AppContext } from './app-context';
+import { OpenFailure } from './open-failure';
 import { screenLayout } from './screen-boundary';
 import { createQueryClient } from './use-read';
 

@@ -14,7 +14,6 @@ import { Choice } from '@/ui/chips';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { BackupCards } from '../backup/backup-cards';
 import { ReminderCards } from '../reminders/reminder-cards';
 import { useSettings, useStore } from '../shell/app-context';
 import { useRead } from '../shell/use-read';
@@ -76,7 +75,6 @@ export function UpNextHeader({ upNext, scope, filtering, onCircle }: Props): Rea
           {upNext.overdueCount >= MANY_OVERDUE ? <FreshStartButton count={upNext.overdueCount} scope={scope} /> : null}
         </Row>
       ) : null}
-      <BackupCards />
     </Column>
   );
 }

@@ -1,4 +1,3 @@
-import { backup } from './backup';
 import { circles } from './circles';
 import { common } from './common';
 import { contacts } from './contacts';
@@ -13,7 +12,6 @@ import { settings } from './settings';
 import { upNext } from './up-next';
 
 export const en = {
-  backup,
   circles,
   common,
   contacts,

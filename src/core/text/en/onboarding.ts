@@ -3,7 +3,6 @@ export const onboarding = {
   intro: 'Put the people you care about in circles. Each circle has its own pace, which you can change.',
   privacy: 'No account, and nothing leaves this device.',
   next: 'Continue',
-  restore: 'Restore a backup',
   remindersTitle: 'A gentle nudge',
   remindersMessage: 'You get a reminder when it’s time, three a day at most, and can call or write straight from it.',
   allow: 'Allow reminders',

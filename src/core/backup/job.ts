@@ -1,3 +1,0 @@
-import type { Job } from '../jobs';
-
-export const backupJob: Job = { on: [], run: async () => {} };

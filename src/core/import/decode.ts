@@ -1,0 +1,10 @@
+// biome-ignore lint/style/useNodejsImportProtocol: the npm package, since phones and browsers have no Buffer
+import { Buffer } from 'buffer';
+// iconv-lite stays at 0.7: later versions need a UTF-16 TextDecoder, which phones lack.
+import iconv from 'iconv-lite';
+
+export const decode = (bytes: Uint8Array, charset: string | null | undefined): string =>
+  iconv.decode(
+    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+    charset && iconv.encodingExists(charset) ? charset : 'utf-8',
+  );

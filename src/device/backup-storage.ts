@@ -1,3 +1,0 @@
-import type { BackupStorage } from '@/core/backup/storage';
-
-export const backupStorage: BackupStorage = {};

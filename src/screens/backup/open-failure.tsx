@@ -1,1 +1,0 @@
-export const OpenFailure = (_props: { error: unknown; retry(): void }): null => null;
