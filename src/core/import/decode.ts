@@ -1,4 +1,4 @@
-// biome-ignore lint/style/useNodejsImportProtocol: the npm package, since phones and browsers have no Buffer
+// The npm package: phones and browsers have no Buffer of their own.
 import { Buffer } from 'buffer';
 // iconv-lite stays at 0.7: later versions need a UTF-16 TextDecoder, which phones lack.
 import iconv from 'iconv-lite';
