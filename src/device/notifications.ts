@@ -48,8 +48,7 @@ async function ensureCategory(actions: Action[]): Promise<{ categoryIdentifier?:
 
 /** The whole notification rides along in its data. A background task gets that as text. */
 function unpack({ content }: Expo.NotificationRequest): Notification[] {
-  const data =
-    'dataString' in content && typeof content.dataString === 'string' ? JSON.parse(content.dataString) : content.data;
+  const data = content.data ?? ('dataString' in content ? JSON.parse(String(content.dataString)) : null);
   return typeof data?.reminder === 'string' ? [JSON.parse(data.reminder)] : [];
 }
 
