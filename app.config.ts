@@ -29,7 +29,7 @@ export default {
     'expo-router',
     'expo-localization',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    ['expo-contacts', { contactsPermission: 'To import the people you choose. Nothing leaves this phone.' }],
+    ['expo-contacts', { contactsPermission: 'To import the people you choose. The app sends them nowhere.' }],
     ['expo-notifications', { icon: './assets/mark.png', color: GREEN }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: GREEN }],
   ],

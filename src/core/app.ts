@@ -1,3 +1,4 @@
+import { backupJob } from './backup/back-up';
 import { dataRevision } from './cell';
 import { createPredefinedCircles } from './circles/predefined';
 import { openDatabase } from './database/open';
@@ -9,6 +10,7 @@ import { applyLocale } from './text/translate';
 
 const JOBS = {
   reminders: remindersJob,
+  backup: backupJob,
 };
 
 export type JobName = keyof typeof JOBS;

@@ -1,3 +1,4 @@
+import type { BackupStorage } from './backup/storage';
 import type { Databases } from './database/connection';
 import type { AddressBook } from './import/address-book';
 import type { Notifications } from './reminders/notifications';
@@ -43,6 +44,7 @@ export type Device = {
   databases: Databases;
   lifecycle: Lifecycle;
   files: Files;
+  backupStorage: BackupStorage;
   notifications: Notifications;
   addressBook: AddressBook | null;
 };

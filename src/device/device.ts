@@ -2,6 +2,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { Device } from '@/core/device';
 import { addressBook } from './address-book';
+import { backupStorage } from './backup-storage';
 import { databases } from './databases';
 import { files } from './files';
 import { lifecycle } from './lifecycle';
@@ -35,6 +36,7 @@ export const device: Device = {
   databases,
   lifecycle,
   files,
+  backupStorage,
   notifications,
   addressBook,
 };

@@ -1,5 +1,6 @@
 import type { Device, Locale, OutgoingFile, PickedFile } from '@/core/device';
 import { createFakeAddressBook, type FakeAddressBook } from './address-book';
+import { createFakeBackupStorage } from './backup-storage';
 import { createFakeDatabases, type FakeDatabases } from './databases';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { type FakeSystem, seededRandom } from './system';
@@ -43,6 +44,7 @@ export function createFakeDevice(options: FakeOptions = {}): FakeDevice {
     timeZone: () => system.zone,
     random: seededRandom(seed),
     locale: () => locale,
+    backupStorage: createFakeBackupStorage(),
     databases: createFakeDatabases(),
     notifications: createFakeNotifications(system),
     addressBook: platform === 'web' ? null : createFakeAddressBook(),

@@ -88,7 +88,10 @@ function planDay<Event extends Occasion>(
   if (room <= 0) return [];
   const closestFirst = [...fresh].sort((a, b) => a.intervalDays - b.intervalDays);
   const people = unique([...events.map(({ contactId }) => contactId), ...closestFirst.map(({ id }) => id)]);
-  const fits = people.length <= room && (people.length < room || repeats.every(({ id }) => people.includes(id)));
+  // A repeat can wait one day, if that leaves everyone else a notification of their own.
+  const fits =
+    people.length < room ||
+    (people.length === room && repeats.every((waiter) => repeatDay(waiter) >= day || people.includes(waiter.id)));
   const alone = new Set(people.slice(0, fits ? room : room - 1));
   const due = [...closestFirst, ...repeats];
   const bundle = (kind: 'own' | 'group', belongs: (id: string) => boolean): Planned<Event>[] => {
@@ -99,10 +102,8 @@ function planDay<Event extends Occasion>(
     const latest = firstBy([...waiters, ...occasions], [({ hour }) => hour, 'desc']);
     return latest ? [together(kind, day, latest.hour, waiters, occasions)] : [];
   };
-  return [
-    ...[...alone].flatMap((id) => bundle('own', (other) => other === id)),
-    ...bundle('group', (id) => !alone.has(id)),
-  ];
+  const own = [...alone].flatMap((id) => bundle('own', (other) => other === id));
+  return own.length < room ? [...own, ...bundle('group', (id) => !alone.has(id))] : own;
 }
 
 /**

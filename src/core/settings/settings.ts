@@ -13,6 +13,7 @@ export type Settings = {
   pausedUntil: Day | null;
   showTopicInNotifications: boolean;
   hideNames: boolean;
+  backupKeep: number;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -22,4 +23,5 @@ export const DEFAULT_SETTINGS: Settings = {
   pausedUntil: null,
   showTopicInNotifications: false,
   hideNames: false,
+  backupKeep: 7,
 };

@@ -51,6 +51,7 @@ export function WelcomeScreen(): ReactNode {
         </Group>
         <Column gap="sm">
           <Button label={t('onboarding.next')} onPress={() => setStep('reminders')} />
+          <Button kind="plain" label={t('backup.welcome')} onPress={() => finish('/settings/backup')} />
         </Column>
       </Screen>
     );

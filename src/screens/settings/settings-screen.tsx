@@ -13,6 +13,7 @@ import { ListRow, Toggle } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { space } from '@/ui/theme';
+import { BackupRow } from '../backup/backup-notices';
 import { useSettings, useStore } from '../shell/app-context';
 import { useWrite } from '../shell/use-write';
 
@@ -86,6 +87,7 @@ export function SettingsScreen(): ReactNode {
         <Toggle label={t('settings.hideNames')} detail={t('settings.hideNamesHelp')} {...bind('hideNames')} />
       </Group>
       <Group title={t('settings.data')} footer={t('settings.offline')}>
+        <BackupRow />
         <ListRow role="link" title={t('settings.import')} onPress={() => router.push('/import')} />
       </Group>
     </Screen>

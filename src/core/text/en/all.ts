@@ -1,3 +1,4 @@
+import { backup } from './backup';
 import { circles } from './circles';
 import { common } from './common';
 import { contacts } from './contacts';
@@ -12,6 +13,7 @@ import { settings } from './settings';
 import { upNext } from './up-next';
 
 export const en = {
+  backup,
   circles,
   common,
   contacts,

@@ -1,7 +1,7 @@
 export const onboarding = {
   title: 'Stay close',
   intro: 'Put the people you care about in circles. Each circle has its own pace, which you can change.',
-  privacy: 'No account, and nothing leaves this device.',
+  privacy: 'No account, and no network calls.',
   next: 'Continue',
   remindersTitle: 'A gentle nudge',
   remindersMessage: 'You get a reminder when it’s time, three a day at most, and can call or write straight from it.',

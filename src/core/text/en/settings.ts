@@ -20,5 +20,5 @@ export const settings = {
   hideNamesHelp: 'Notifications won’t say who they are about.',
   data: 'Your data',
   import: 'Import',
-  offline: 'Everything stays on this device. The app has no account and makes no network calls.',
+  offline: 'The app has no account and makes no network calls.',
 } as const;

@@ -1,0 +1,67 @@
+import { dataRevision } from '../cell';
+import { DAY_MS } from '../day';
+import type { Job } from '../jobs';
+import type { Store } from '../store';
+import { dayOf } from '../time';
+import { expiredBackups, listBackups, nameFor, type Shelved } from './shelf';
+import { takeSnapshot } from './snapshot';
+import { backupStatus, outsideCopyAt } from './status';
+
+async function shelve(store: Store, kind: Shelved['kind']): Promise<boolean> {
+  const { backupStorage: storage } = store.device;
+  const { text, people, logs, revision } = await takeSnapshot(store);
+  if (people === 0) return false;
+  const { now, today, zone } = store.moment();
+  const name = nameFor({ at: now, kind, people, logs });
+  await storage.write(name, text);
+  if ((await storage.read(name)) !== text) {
+    await storage.remove(name);
+    throw new Error('The backup did not read back');
+  }
+  const { at: lastAt, revision: lastRevision } = store.cell(backupStatus);
+  // A day's refresh, or a second backup of the same data, takes the earlier one's place and pushes no other out.
+  const isReplaced = (older: Shelved): boolean =>
+    kind !== 'safety' &&
+    older.kind !== 'safety' &&
+    older.name !== name &&
+    older.people <= people &&
+    older.logs <= logs &&
+    ((older.kind === 'auto' && dayOf(older.at, zone) === today) || (older.at === lastAt && revision === lastRevision));
+  const backups = await listBackups(storage);
+  const expired = expiredBackups(
+    backups.filter((backup) => !isReplaced(backup)),
+    store.settings().backupKeep,
+  );
+  for (const backup of [...backups.filter(isReplaced), ...expired])
+    if (backup.name !== name) await storage.remove(backup.name);
+  await store.setCell(backupStatus, { at: now, revision, failures: 0 });
+  return true;
+}
+
+/** Written under a new name and read back before any older one goes. False when there is nobody to back up. */
+export async function backUp(store: Store, kind: Shelved['kind']): Promise<boolean> {
+  try {
+    return await shelve(store, kind);
+  } catch (error) {
+    const status = store.cell(backupStatus);
+    await store.setCell(backupStatus, { ...status, failures: status.failures + 1 });
+    throw error;
+  }
+}
+
+export async function exportBackup(store: Store): Promise<void> {
+  const { text } = await takeSnapshot(store);
+  const { now, today } = store.moment();
+  await store.device.files.share({ name: `contact-reminder-${today}.json`, mimeType: 'application/json', text });
+  await store.setCell(outsideCopyAt, now);
+}
+
+/** On leaving the app with changes, and otherwise once the last backup is a day old. */
+export const backupJob: Job = {
+  on: ['launch', 'foreground', 'background', 'midnight'],
+  async run(store, triggers) {
+    const { at, revision } = store.cell(backupStatus);
+    const isDue = triggers.has('background') || at === null || store.device.now() - at > DAY_MS;
+    if (isDue && revision !== store.cell(dataRevision)) await backUp(store, 'auto');
+  },
+};

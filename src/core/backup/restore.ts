@@ -1,0 +1,45 @@
+import { contactRow } from '../contacts/contact';
+import { internationalPhone } from '../contacts/phone';
+import type { Writer } from '../context';
+import { insertRows } from '../database/bulk';
+import { DATA_TABLES } from '../database/tables';
+import type { PickedFile } from '../device';
+import { decode } from '../import/decode';
+import { logRow } from '../logs/log';
+import { Refusal } from '../refusal';
+import type { Store } from '../store';
+import { t } from '../text/translate';
+import { backUp } from './back-up';
+import { type Backup, parseBackup } from './format';
+
+const MAX_MEGABYTES = 500;
+
+export async function readBackupFile(file: PickedFile): Promise<Backup> {
+  if (file.size > MAX_MEGABYTES * 1e6) throw new Refusal(t('files.tooLarge', { megabytes: MAX_MEGABYTES }));
+  return parseBackup(decode(await file.bytes(), 'utf-8'));
+}
+
+export async function replaceAll(writer: Writer, backup: Backup): Promise<void> {
+  const { db, region } = writer;
+  const contacts = backup.contacts.map((contact) =>
+    contactRow({
+      ...contact,
+      internationalPhones:
+        contact.internationalPhones ?? contact.phones.map((phone) => internationalPhone(phone, region)),
+    }),
+  );
+  await writer.withoutUndo(async () => {
+    for (const table of [...DATA_TABLES].reverse()) await db.deleteFrom(table).execute();
+    await insertRows(db, 'circles', backup.circles);
+    await insertRows(db, 'contacts', contacts);
+    await insertRows(db, 'events', backup.events);
+    await insertRows(db, 'logs', backup.logs.map(logRow));
+  });
+  if (backup.settings) writer.setSettings(backup.settings);
+}
+
+/** Nothing is replaced unless a copy of the present data has been saved. */
+export async function restore(store: Store, backup: Backup): Promise<void> {
+  await backUp(store, 'safety');
+  await store.write(replaceAll, backup);
+}
