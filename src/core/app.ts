@@ -13,7 +13,7 @@ const JOBS = {
   backup: backupJob,
 };
 
-export type JobName = keyof typeof JOBS;
+type JobName = keyof typeof JOBS;
 
 export type App = { store: Store; jobs: Jobs<JobName> };
 

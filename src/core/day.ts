@@ -27,9 +27,6 @@ export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNu
 
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
 
-/** 0 is Sunday. */
-export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
-
 /** Without a year, February has 29. */
 export const daysInMonth = (month: number, year: number | null): number =>
   new Date(Date.UTC(year ?? 2000, month, 0)).getUTCDate();

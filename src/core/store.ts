@@ -15,7 +15,7 @@ import { dayOf } from './time';
 export type Written<T> = { value: T; undo(): Promise<void> };
 
 /** `data`: the user's data or settings changed. `local`: only cells or the app's own bookkeeping did. */
-export type Change = 'data' | 'local';
+type Change = 'data' | 'local';
 
 export type Store = {
   device: Device;

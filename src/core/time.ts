@@ -4,9 +4,6 @@ import { type Day, dayFrom, partsOf } from './day';
 /** Milliseconds since 1970 in UTC. */
 export type Instant = number;
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-
 /** What a wall clock and calendar show. */
 export type LocalTime = { day: Day; hour: number; minute: number };
 

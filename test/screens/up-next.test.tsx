@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { snooze } from '@/core/due/postpone';
 import { birthday } from '../app';
 import { install, launch, tap } from './launch';
 
@@ -111,4 +112,32 @@ test('a dates-only birthday is listed with the age, and an archived one is not',
 
   expect(await screen.findByText('Birthday on Friday · turns 87')).toBeOnTheScreen();
   expect(screen.queryByText('Grandad')).toBeNull();
+});
+
+test('after three snoozes a longer interval is offered', async () => {
+  const { app, id } = await withAnaOverdue();
+  for (let round = 0; round < 3; round++) await app.store.write(snooze, id, '2027-01-21');
+  await launch();
+
+  await tap('Snooze: Ana');
+  await tap('Every 4 weeks');
+
+  await screen.findByText('Changed: Every 4 weeks');
+  expect(await app.person(id)).toMatchObject({ nextDueAt: '2027-02-03', postponeCount: 0 });
+});
+
+test('a summary opens Up next at its people', async () => {
+  const app = await install();
+  for (const name of ['Ana', 'Ben', 'Cy', 'Dev']) await app.addPerson(name);
+  await app.jobs.settled();
+  app.passDays(14.4);
+  const summary = app.device.notifications.deliver().find(({ contactIds }) => contactIds.length > 1);
+  await launch('/contacts');
+
+  await act(() => app.device.notifications.tap(summary, 'open'));
+
+  await screen.findByText('From your reminder');
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Log:/ })).toHaveLength(2));
+  await tap('Show everyone');
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Log:/ })).toHaveLength(4));
 });

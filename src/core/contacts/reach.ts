@@ -34,7 +34,7 @@ export function callLinks(person: Reachable, index = 0): ReachLink[] {
   return parts ? [{ url: `tel:${(parts.line + parts.rest).replaceAll('#', '%23')}`, channel: 'call' }] : [];
 }
 
-export function smsLinks(person: Reachable, index = 0): ReachLink[] {
+function smsLinks(person: Reachable, index = 0): ReachLink[] {
   const parts = dialParts(person, index);
   return parts ? [{ url: `sms:${parts.line.replace(/[*#]/g, '')}`, channel: 'sms' }] : [];
 }

@@ -30,7 +30,7 @@ export const newContact = (writer: Writer, fields: ContactFields): Contact => ({
 });
 
 /** The contact with these changes. A number that stays keeps its international form, wherever the phone is now. */
-export function changedContact(writer: Writer, stored: Contact, changes: Partial<Contact>): Contact {
+function changedContact(writer: Writer, stored: Contact, changes: Partial<Contact>): Contact {
   const internationalPhones = (changes.phones ?? stored.phones).map(
     (phone) => stored.internationalPhones[stored.phones.indexOf(phone)] ?? internationalPhone(phone, writer.region),
   );

@@ -55,7 +55,7 @@ export async function readDuePeople(reader: Reader, ids: string[]): Promise<DueP
   });
 }
 
-export const DUE_GROUPS = ['overdue', 'today', 'upcoming'] as const;
+const DUE_GROUPS = ['overdue', 'today', 'upcoming'] as const;
 export type DueGroup = (typeof DUE_GROUPS)[number];
 
 export type UpNext = {

@@ -33,7 +33,7 @@ export function yearlyEvent(
   return isRealDate(event) ? event : null;
 }
 
-export const eventKey = ({ type, month, day }: EventFields): string => `${type} ${month} ${day}`;
+const eventKey = ({ type, month, day }: EventFields): string => `${type} ${month} ${day}`;
 
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 

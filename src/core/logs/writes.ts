@@ -11,7 +11,7 @@ import { type Channel, type Log, type LogSource, logRow } from './log';
 export type LogInput = { contactIds: string[]; occurredAt: Instant; channel: Channel; agenda: string; notes: string };
 
 /** Call after changing these people's logs. Only those whose latest log is now another get a new due day. */
-export async function followLatestLogs(writer: Writer, contactIds: string[]): Promise<void> {
+async function followLatestLogs(writer: Writer, contactIds: string[]): Promise<void> {
   const latest = sql<Instant | null>`(select max(occurredAt) from logs where contactId = contacts.id)`;
   const endsPostponing = sql`${latest} > coalesce(lastContactAt, 0)`;
   const moved = await writer.db

@@ -3,7 +3,7 @@ import type { Instant } from '../time';
 import type { Naming } from './plan';
 
 /** A scheduled notification, reduced to what its firing changes. `named` maps each person to their stamp. */
-export type Promised = { at: Instant; day: number; isGroup: boolean; named: Record<string, string>; events: string[] };
+type Promised = { at: Instant; day: number; isGroup: boolean; named: Record<string, string>; events: string[] };
 
 export type Memory = {
   promised: Promised[];

@@ -47,7 +47,7 @@ export const formatPartialDate = (date: { month: number; day: number; year: numb
 export const formatClock = (hour: number, minute = 0): string => format(Date.UTC(2000, 0, 1, hour, minute), 'time');
 
 /** "Today", "Yesterday", "Tomorrow", or the date. */
-export function formatNearDay(day: Day, today: Day): string {
+function formatNearDay(day: Day, today: Day): string {
   const distance = daysBetween(today, day);
   if (distance === 0) return t('common.today');
   if (distance === 1) return t('common.tomorrow');

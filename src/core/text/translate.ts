@@ -1,4 +1,4 @@
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance } from 'i18next';
 import { en } from './en/all';
 
 declare module 'i18next' {
@@ -6,8 +6,6 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
-
-export type TextKey = ParseKeys;
 
 const i18n = createInstance();
 void i18n.init({

@@ -7,6 +7,7 @@ export type Section = DueGroup | 'celebrations';
 type Place = { first: boolean; last: boolean };
 
 export type Item = { key: string } & (
+  | { kind: 'backup' }
   | { kind: 'heading'; title: string }
   | { kind: 'more'; section: Section; label: string }
   | ({ kind: 'due' | 'upcoming'; person: DuePerson } & Place)
@@ -23,7 +24,7 @@ function section(name: Section, title: string, rows: Item[], moreLabel: string |
 
 /** Up next as one flat list. Upcoming comes last, and grows as it is scrolled. */
 export function itemsOf(
-  { groups, overdueCount }: UpNext,
+  { groups, overdueCount, hasContacts }: UpNext,
   celebrations: Celebration[],
   celebrationLimit: number,
 ): Item[] {
@@ -51,6 +52,8 @@ export function itemsOf(
       hiddenOverdue > 0 && t('upNext.moreOverdue', { count: hiddenOverdue }),
     ),
     ...section('today', t('common.today'), people('today'), groups.today.hasMore && t('common.showMore')),
+    // After those who are due, so that housekeeping never comes before people.
+    ...(hasContacts ? [{ key: 'backup', kind: 'backup' } as const] : []),
     ...section(
       'celebrations',
       t('upNext.celebrations'),

@@ -14,7 +14,6 @@ import { Choice } from '@/ui/chips';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { BackupCard } from '../backup/backup-notices';
 import { ReminderCards } from '../reminders/reminder-cards';
 import { useSettings, useStore } from '../shell/app-context';
 import { useRead } from '../shell/use-read';
@@ -55,7 +54,6 @@ export function UpNextHeader({ upNext, scope, filtering, onCircle }: Props): Rea
       {filtering ? <CircleFilter value={scope.circleId} onChange={onCircle} /> : null}
       <ReminderCards />
       <PausedCard />
-      <BackupCard />
       {scope.ids ? (
         <Row>
           <Text color="muted" style={{ flex: 1 }}>

@@ -15,6 +15,7 @@ import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
+import { BackupCard } from '../backup/backup-notices';
 import { NoContacts } from '../contacts/no-contacts';
 import { SnoozeSheet } from '../reach/snooze-sheet';
 import { useStore } from '../shell/app-context';
@@ -57,6 +58,12 @@ export function UpNextScreen(): ReactNode {
   const grow = (section: Section): void => setLimits({ ...limits, [section]: limits[section] * 2 + 10 });
 
   function renderItem({ item }: { item: Item }): React.JSX.Element {
+    if (item.kind === 'backup')
+      return (
+        <View style={{ paddingTop: space.sm }}>
+          <BackupCard />
+        </View>
+      );
     if (item.kind === 'heading')
       return (
         <View style={{ paddingTop: space.lg, paddingBottom: space.sm }}>

@@ -17,7 +17,7 @@ export const backup = {
   logs_other: '{{count}} logs',
   confirmTitle: 'Replace everything with this backup?',
   confirmMessage:
-    'The backup, from {{when}}: {{theirs}}.\nHere now: {{ours}}.\n\nA copy of what is here is saved first.',
+    'Made: {{when}}\nIn the backup: {{theirs}}\nHere now: {{ours}}\n\nA copy of what is here is saved first.',
   restore: 'Restore',
   restored: 'Restored',
   notJson: 'This file is cut short or is not a backup, so nothing was changed.',

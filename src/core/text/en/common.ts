@@ -10,7 +10,6 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   save: 'Save',
-  done: 'Done',
   edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
